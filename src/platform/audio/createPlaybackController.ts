@@ -1,10 +1,3 @@
-import type {
-  AudioActivationResult,
-  AudioSessionListener,
-  AudioSessionOptions,
-  Tone,
-} from '../../domain/speech/audioSession';
-import { callWithTimeout } from '../timer/callWithTimeout';
 import type { AudioDependencies } from './audioDependencies';
 import type { BackgroundMicrophone } from './backgroundMicrophone';
 import { createLoopPlayer } from './createLoopPlayer';
@@ -12,6 +5,13 @@ import { createMicrophoneService } from './createMicrophoneService';
 import { createMicrophoneStream } from './createMicrophoneStream';
 import { createTonePlayer } from './createTonePlayer';
 import { watchRecognizerStartup, type RecognizerStartupWatcher } from './watchRecognizerStartup';
+import type {
+  AudioActivationResult,
+  AudioSessionListener,
+  AudioSessionOptions,
+  Tone,
+} from '../../domain/speech/audioSession';
+import { callWithTimeout } from '../timer/callWithTimeout';
 
 /** The players and the microphone of one activation. Calls of `load`, `start` and `release` must not overlap. */
 export interface PlaybackController {

@@ -1,7 +1,7 @@
 import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
-import type { Timer } from '../../domain/time/timer';
 import type { DevicePlatform } from './devicePlatform';
+import type { Timer } from '../../domain/time/timer';
 
 export type RecognitionModule = typeof ExpoSpeechRecognitionModule;
 
