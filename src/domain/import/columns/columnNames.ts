@@ -1,0 +1,87 @@
+import { LANGUAGE_CODES, type LanguageCode } from '../../languages/languages';
+import { MAX_COLUMN_COUNT } from '../importTable';
+import { COLUMN_NAMES_BY_ROLE, UNAMBIGUOUS_BACK_NAMES, type ColumnRole } from './columnVocabulary';
+import { LANGUAGE_NAMES } from './languageNames';
+
+const MAX_NAME_LENGTH = 40;
+/** Decides the role of a name of several words: "Word audio" is metadata. */
+const ROLES_BY_PRECEDENCE: ColumnRole[] = ['metadata', 'reading', 'detail', 'note', 'back', 'language', 'front'];
+/** Words that qualify a column name without changing its role. */
+const NEUTRAL_WORDS = new Set(['card', 'correct', 'field', 'more', 'name', 'side', 'text']);
+
+const CAMEL_CASE_BOUNDARY_PATTERN = /([a-z])([A-Z\d])/g;
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+
+interface ColumnName {
+  role: ColumnRole | null;
+  language: LanguageCode | null;
+  /** Whether every word is known: true for "German word", false for "German shepherd". */
+  isFullyKnown: boolean;
+}
+
+function normalizeName(name: string): string {
+  const foldedName = name.replace(CAMEL_CASE_BOUNDARY_PATTERN, '$1 $2').toLowerCase().normalize('NFD');
+  return foldedName.replace(ACCENT_PATTERN, '').match(WORD_PATTERN)?.join(' ') ?? '';
+}
+
+const LANGUAGE_BY_NAME = new Map(LANGUAGE_NAMES.map(([name, code]) => [normalizeName(name), code]));
+// "id" is an identifier far more often than Indonesian.
+const LANGUAGE_BY_CODE = new Map<string, LanguageCode>(
+  LANGUAGE_CODES.filter((code) => code !== 'id').map((code) => [code, code]),
+);
+const ROLE_BY_NAME = new Map(
+  COLUMN_NAMES_BY_ROLE.flatMap(([role, names]) => names.split(',').map((name) => [normalizeName(name), role] as const)),
+);
+const UNAMBIGUOUS_NAMES = new Set([
+  ...UNAMBIGUOUS_BACK_NAMES.split(',').map(normalizeName),
+  ...LANGUAGE_BY_NAME.keys(),
+]);
+
+function findLanguage(term: string): LanguageCode | undefined {
+  return LANGUAGE_BY_NAME.get(term) ?? LANGUAGE_BY_CODE.get(term);
+}
+
+function findRole(term: string): ColumnRole | undefined {
+  if (findLanguage(term)) return 'language';
+  return (
+    ROLE_BY_NAME.get(term) ?? (term.length > 2 && term.endsWith('s') ? ROLE_BY_NAME.get(term.slice(0, -1)) : undefined)
+  );
+}
+
+/** Returns the whole name if it is known, and otherwise its words. A single letter is a name only on its own. */
+function splitIntoTerms(name: string): string[] {
+  if (name.length > MAX_NAME_LENGTH) return [];
+  const normalizedName = normalizeName(name);
+  return findRole(normalizedName) ? [normalizedName] : normalizedName.split(' ').filter((word) => word.length > 1);
+}
+
+export function parseColumnName(name: string): ColumnName {
+  const terms = splitIntoTerms(name);
+  const roles = terms.map(findRole);
+  const role = ROLES_BY_PRECEDENCE.find((candidate) => roles.includes(candidate)) ?? null;
+  const isFullyKnown = role !== null && terms.every((term) => findRole(term) ?? NEUTRAL_WORDS.has(term));
+  // Among unknown words, "de" or "en" is a preposition rather than a language code.
+  const languageTerms = isFullyKnown ? terms : terms.filter((term) => LANGUAGE_BY_NAME.has(term));
+  const language = languageTerms.map(findLanguage).findLast(Boolean) ?? null;
+  return { role: role === 'language' && !language ? null : role, language, isFullyKnown };
+}
+
+/** Returns the language if `text` is exactly the name of one, with or without a variety in parentheses. */
+export function findLanguageByName(text: string): LanguageCode | null {
+  const [name = ''] = text.slice(0, MAX_NAME_LENGTH).split('(');
+  return LANGUAGE_BY_NAME.get(normalizeName(name)) ?? null;
+}
+
+/**
+ * A header names two different kinds of column, or has one name that is rarely vocabulary. "Frage, question" and
+ * "Deutsch, German" name one kind twice, so they are pairs.
+ */
+export function looksLikeHeader(cells: string[], minKnownNameCount: number): boolean {
+  const knownCells = cells.slice(0, MAX_COLUMN_COUNT).filter((cell) => parseColumnName(cell).isFullyKnown);
+  const names = knownCells.map(parseColumnName);
+  if (names.length < minKnownNameCount) return false;
+  if (!names.some(({ role }) => role === 'front' || role === 'back' || role === 'language')) return false;
+  if (names.length === 1) return knownCells.flatMap(splitIntoTerms).some((term) => UNAMBIGUOUS_NAMES.has(term));
+  return new Set(names.map(({ role, language }) => `${role} ${language}`)).size > 1;
+}

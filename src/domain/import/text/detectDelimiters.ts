@@ -1,0 +1,121 @@
+import type { Delimiters } from '../importTable';
+import { calculateFraction, findMostFrequent } from '../statistics';
+
+const SAMPLE_LENGTH = 16_000;
+const MAX_SAMPLE_LINE_COUNT = 200;
+const MAX_CUSTOM_CANDIDATE_COUNT = 3;
+
+// Candidates with equal scores win in this order, with custom delimiters between the two groups.
+const STANDARD_DELIMITERS = ['\t', ';', ',', '|'];
+const TYPED_DELIMITERS = [' - ', ' – ', ' — ', '=', '→', '：', '，', '；', ':', '\u3000', '  ', '–', '—', '-'];
+
+/** A tab is almost never part of the text, and a typed delimiter often is. */
+const TAB_WEIGHT = 1.6;
+const TYPED_WEIGHT = 0.95;
+/** For punctuation that is followed by a space, as in a sentence. */
+const PROSE_WEIGHT = 0.9;
+/** Below this score, a candidate splits too few lines to be the delimiter. */
+const MIN_SCORE = 0.3;
+const RELIABLE_SCORE = 0.75;
+
+const QUOTED_FIELD_PATTERN = /(^|[\t;,|]) ?"[^"]*(?:""[^"]*)*" ?(?=[\t;,|]|$)/gm;
+const MARKUP_PATTERN =
+  /<\/\w+>|<\w+ [^<>\t\n]*>|<(?:[biup]|br\/?|div|li|span)>|&(?:nbsp|amp|lt|gt|quot|#\w+);|\{\{c\d+::|\[sound:|:\/\//g;
+const NON_DATA_LINE_PATTERN = /^(?:# |\/\/|[\s;,|:=-]*$)/;
+/** "<sep>", a run of symbols such as "---" or "=>", or one symbol that sentences do not use. */
+const CUSTOM_DELIMITER_PATTERN = /<[\w-]{1,12}>|[-=#@$%^&*~+|\\/<>:;§]{2,}|[#@$~^§]| \/ /g;
+const PROSE_PUNCTUATION_PATTERN = /^[,;:]$/;
+const BLANK_LINES_PATTERN = /\n{2,}/;
+
+/** Returns the start of `text` without quoted fields and markup, whose punctuation is not a delimiter. */
+function createSample(text: string): string {
+  return text.slice(0, SAMPLE_LENGTH).replace(QUOTED_FIELD_PATTERN, '$1field').replace(MARKUP_PATTERN, 'markup');
+}
+
+/** Splits the sample into records, leaving out blank ones and one that the end of the sample may have cut. */
+function splitSample(sample: string, rowDelimiter: string | RegExp, isTruncated: boolean): string[] {
+  const records = sample.split(rowDelimiter);
+  if (isTruncated && records.length > 1) records.pop();
+  return records.filter((record) => !NON_DATA_LINE_PATTERN.test(record)).slice(0, MAX_SAMPLE_LINE_COUNT);
+}
+
+function findCustomCandidates(sample: string): string[] {
+  const candidates: string[] = [];
+  let tokens: string[] = sample.match(CUSTOM_DELIMITER_PATTERN) ?? [];
+  while (candidates.length < MAX_CUSTOM_CANDIDATE_COUNT) {
+    const candidate = findMostFrequent(tokens);
+    if (candidate === undefined) break;
+    candidates.push(candidate);
+    tokens = tokens.filter((token) => token !== candidate);
+  }
+  return candidates;
+}
+
+function countFilledCells(cells: string[]): number {
+  return cells.filter((cell) => cell.trim() !== '').length;
+}
+
+/** Scores by the fraction of lines that `delimiter` splits, and the fraction that it splits into the same cell count. */
+function scoreDelimiter(lines: string[], delimiter: string): number {
+  const rows = lines.map((line) => line.split(delimiter)).filter((cells) => cells.length > 1);
+  const splitFraction = rows.length / lines.length;
+  // A delimiter that only pads lines is the last resort: an export of cloze notes has one filled cell per row.
+  if (!rows.some((cells) => countFilledCells(cells) > 1)) return splitFraction * MIN_SCORE;
+  if (delimiter === '\t') return splitFraction * TAB_WEIGHT;
+
+  const usualCellCount = findMostFrequent(rows.map((cells) => cells.length));
+  const consistentFraction = calculateFraction(rows, (cells) => cells.length === usualCellCount);
+  const isProse =
+    PROSE_PUNCTUATION_PATTERN.test(delimiter) &&
+    calculateFraction(rows, (cells) => cells.slice(1).every((cell) => cell.startsWith(' '))) > 0.5;
+  const weight = (isProse ? PROSE_WEIGHT : 1) * (STANDARD_DELIMITERS.includes(delimiter) ? 1 : TYPED_WEIGHT);
+  // Consistency only separates candidates that split about as many lines.
+  return splitFraction * weight * (0.96 + 0.04 * consistentFraction);
+}
+
+function findBestDelimiter(lines: string[], candidates: string[]): { delimiter: string; score: number } {
+  let best = { delimiter: '\t', score: 0 };
+  for (const delimiter of candidates) {
+    const score = scoreDelimiter(lines, delimiter);
+    if (score >= MIN_SCORE && score > best.score) best = { delimiter, score };
+  }
+  return best;
+}
+
+/** Tests for a Quizlet export with a custom row delimiter, in which the two delimiters alternate. */
+function isAlternating({ delimiter, rowDelimiter }: Delimiters, records: string[], lines: string[]): boolean {
+  if (records.length < 2 || delimiter.includes(rowDelimiter)) return false;
+  // One symbol at the start of a line is text, as in "#ff0000".
+  if (rowDelimiter.length === 1 && lines.some((line) => line.startsWith(rowDelimiter))) return false;
+  const rows = records.map((record) => record.split(delimiter));
+  if (lines.length === 1 && records.length > 2) return rows.every((cells) => cells.length >= 2);
+  const separatesColumns = lines.length > 1 && lines.every((line) => countFilledCells(line.split(rowDelimiter)) > 1);
+  const isProse = PROSE_PUNCTUATION_PATTERN.test(delimiter) && rows.every((cells) => cells[1]?.startsWith(' '));
+  return !separatesColumns && !isProse && rows.every((cells) => cells.length === 2);
+}
+
+/** Returns the delimiters of `text`. Those in `known` are kept, and only the others are detected. */
+export function detectDelimiters(text: string, known: Partial<Delimiters>): Delimiters {
+  const sample = createSample(text);
+  const isTruncated = text.length > SAMPLE_LENGTH;
+  const customCandidates = findCustomCandidates(sample);
+  const exportCandidates = known.delimiter ? [known.delimiter] : [...STANDARD_DELIMITERS, ...customCandidates];
+  const lines = splitSample(sample, known.rowDelimiter || '\n', isTruncated);
+  const best = findBestDelimiter(lines, [...exportCandidates, ...TYPED_DELIMITERS]);
+  const delimiter = known.delimiter || best.delimiter;
+  if (known.rowDelimiter) return { delimiter, rowDelimiter: known.rowDelimiter };
+  if (delimiter === '\n') return { delimiter, rowDelimiter: '\n\n' };
+
+  for (const rowDelimiter of [...customCandidates, ';', '|']) {
+    const records = splitSample(sample, rowDelimiter, isTruncated);
+    const candidates = known.delimiter ? exportCandidates : [...exportCandidates, ' - ', '=', ':'];
+    const match = candidates.find((candidate) => isAlternating({ delimiter: candidate, rowDelimiter }, records, lines));
+    if (match) return { delimiter: match, rowDelimiter };
+  }
+
+  const blocks = splitSample(sample, BLANK_LINES_PATTERN, isTruncated);
+  const hasOneSidePerLine = blocks.length > 1 && blocks.every((block) => block.trim().split('\n').length === 2);
+  if (hasOneSidePerLine && !known.delimiter && best.score < RELIABLE_SCORE)
+    return { delimiter: '\n', rowDelimiter: '\n\n' };
+  return { delimiter, rowDelimiter: '\n' };
+}

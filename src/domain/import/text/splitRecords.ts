@@ -1,0 +1,47 @@
+import Papa from 'papaparse';
+
+import type { Delimiters } from '../importTable';
+
+const CSV_DELIMITERS = ['\t', ';', ',', '|'];
+
+/** Quizlet, the source of other delimiters, neither quotes nor escapes. */
+export function isCsvDialect({ delimiter, rowDelimiter }: Delimiters): boolean {
+  return rowDelimiter === '\n' && CSV_DELIMITERS.includes(delimiter);
+}
+
+/** Splits text in which a double quote is an ordinary character. */
+export function splitUnquotedRecords(text: string, { delimiter, rowDelimiter }: Delimiters): string[][] {
+  // With one side per line, a further blank line between records must not become an empty side.
+  return text.split(rowDelimiter).map((record) => (delimiter === '\n' ? record.trim() : record).split(delimiter));
+}
+
+/** Removes the spaces around each quoted field, and quotes each field that merely starts with a quote. */
+function repairQuotes(text: string, delimiter: string): string {
+  const quotedField = `"[^"]*(?:""[^"]*){0,5000}"(?= *(?:[${delimiter}]|$))`;
+  const unquotedField = `"[^${delimiter}\\n]*`;
+  const fieldStartingWithQuotePattern = new RegExp(
+    `(^|[${delimiter}]) {0,8}(?:(${quotedField}) *|(${unquotedField}))`,
+    'gm',
+  );
+  return text.replace(
+    fieldStartingWithQuotePattern,
+    (_, prefix: string, quoted: string | undefined, unquoted: string) =>
+      prefix + (quoted ?? `"${unquoted.replaceAll('"', '""')}"`),
+  );
+}
+
+function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
+  // Papa's own line ending detection takes seconds on Hermes.
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+}
+
+/** Splits text with CSV quoting at a one-character `delimiter`. A stray quote never consumes the following rows. */
+export function splitQuotedRecords(text: string, delimiter: string): string[][] {
+  const { data, errors } = parseCsv(text, delimiter);
+  if (!CSV_DELIMITERS.includes(delimiter)) return data;
+  const hasSpaceBeforeQuote = delimiter !== '\t' && text.includes(`${delimiter} "`);
+  if (errors.length === 0 && !hasSpaceBeforeQuote) return data;
+  // Tab-separated text with a stray quote and no escaped one comes from an exporter that never quotes.
+  if (delimiter === '\t' && !text.includes('""')) return splitUnquotedRecords(text, { delimiter, rowDelimiter: '\n' });
+  return parseCsv(repairQuotes(text, delimiter), delimiter).data;
+}
