@@ -1,0 +1,34 @@
+import type { LanguageRules } from '../languages/languageRules';
+import type { Lexicon } from '../lexicon/getLexicon';
+import { createAlternation } from '../text/termLists';
+
+/** Matches the endings in "der Hund, -e", "der Satz, -ä, e", "das Haus, ¨-er" and "der Lehrer, -". */
+const INFLECTION_PATTERN = /, ?(?:[-–¨~]|"-)[-¨"a-zà-ÿа-я()/]*(?:, ?[a-z]{1,2})?(?= ?(?:$|[,;(/]))/g;
+const GRAMMAR_LABEL_PATTERN =
+  /(?<=[^\d\s,]{2})(?:, ?(?:[mfn]|pl|sg)\.?| (?:[mfnv]|pl|sg|adj|adv)\.| n[mf]\.?| ?\+ ?(?:Akk|Dat|Gen|[Ii]nf|[Ss]ubj)\.?)(?=$|[,;])/g;
+const TRAILING_ARTICLE_PATTERN = /^([^\s,]+), ?([^\s,]+)$/;
+const OPEN_SLOT_PATTERN = /(?<!\d ?)[~〜～](?! ?\d)/g;
+
+/** Removes the endings and labels that a dictionary adds to a headword. */
+export function removeGrammarNotes(text: string, isTranslation: boolean): string {
+  const headwordText = text.replace(INFLECTION_PATTERN, '').replace(OPEN_SLOT_PATTERN, '');
+  return isTranslation ? headwordText.replace(GRAMMAR_LABEL_PATTERN, '') : headwordText;
+}
+
+/** Writes "Hund, der" as "der Hund". */
+export function moveTrailingArticle(text: string, { articles }: Lexicon): string {
+  return text.replace(TRAILING_ARTICLE_PATTERN, (match, noun: string, article: string) =>
+    articles.has(article) && !articles.has(noun.toLowerCase()) ? `${article} ${noun}` : match,
+  );
+}
+
+/** Lists "to help sb." as "to help somebody" and "to help". */
+export function expandPlaceholders(text: string, { placeholders }: LanguageRules): string[] {
+  if (!placeholders) return [text];
+  const placeholderSource = `(?<![^\\s/(])(${createAlternation(Object.keys(placeholders))})\\.?(?![^\\s/),;])`;
+  const spokenText = text.replace(
+    new RegExp(placeholderSource, 'g'),
+    (match, key: string) => placeholders[key] ?? match,
+  );
+  return spokenText === text ? [text] : [spokenText, text.replace(new RegExp(`${placeholderSource}/?`, 'g'), '')];
+}

@@ -1,0 +1,7 @@
+import { getLanguageRules } from './languages/getLanguageRules';
+import { findLanguageCode } from '../languages/languageTags';
+
+/** Returns the spoken "Correct", or null if `language` is unsupported. */
+export function getCorrectPhrase(language: string): string | null {
+  return getLanguageRules(findLanguageCode(language)).correctPhrase ?? null;
+}

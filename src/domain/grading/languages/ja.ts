@@ -1,0 +1,44 @@
+import { convertToHiragana } from '../text/kana';
+import type { LanguageRules } from './languageRules';
+
+/** Matches the optional length mark at the end of a long loanword: コンピューター and コンピュータ. */
+const FINAL_LENGTH_MARK_PATTERN = /(?<=[ぁ-ゖー]{3}[たださざらなばぱゃぃり])ー$/g;
+
+export const JAPANESE_RULES: LanguageRules = {
+  correctPhrase: '正解',
+  commands: {
+    SKIP: 'スキップ, 次, 次へ, つぎ, パス, 飛ばして, とばして',
+    REPEAT: 'もう一度, もう1度, もういちど, もう一回, もう1回, 繰り返して, 繰り返し, リピート',
+    PAUSE: '一時停止, 待って, ちょっと待って, ポーズ',
+    STOP: 'ストップ, 終了, 停止, 終わり, やめて',
+    DONT_KNOW: 'わかりません, 分かりません, わからない, 分からない, わかんない, 知りません, 知らない',
+    REGRADE: '合っていました, 合ってました, 合ってた, あってた, 正解でした, 正解だった',
+  },
+  courtesyWords: 'ください, 下さい, お願いします, おねがいします',
+  fillers: 'えーっと, えーと, えっと, ええと, ええっと, えー, あのー, あのう, うーん, あー, んー',
+  clauseOpeners: '私, わたし, これ, それ, そう',
+  isUnspaced: true,
+  convertScript: convertToHiragana,
+  expansionRules: [[FINAL_LENGTH_MARK_PATTERN, '']],
+  negationAffixes: 'ない, なく, なかっ, なけれ, ません, ず, いいえ, 不, 無, 非, 未',
+  opposites: '高/低, 上/下, 内/外, 前/後, 入/出/退, 左/右, 増/減, 開/閉, 大/小, 東/西, 南/北',
+  hasDecimalPoint: true,
+  cardinals: { 0: '零, ゼロ' },
+  units: {
+    g: 'グラム',
+    l: 'リットル',
+    m: 'メートル',
+    cm: 'センチ',
+    h: '時間',
+    min: '分',
+    '%': 'パーセント',
+    '°': '度',
+    c: '摂氏',
+    '€': 'ユーロ',
+    $: 'ドル',
+    '¥': '円',
+  },
+  metricPrefixes: { k: 'キロ', d: 'デシ', c: 'センチ', m: 'ミリ', μ: 'マイクロ' },
+  symbols: { '.': '点', '+': 'プラス', '−': 'マイナス', '=': 'イコール' },
+  clockTimes: { '{h}時': 0, '{h}時{m}分': 0, '{h}時半': 30 },
+};

@@ -1,0 +1,38 @@
+import type { LanguageRules } from './languageRules';
+
+export const KOREAN_RULES: LanguageRules = {
+  correctPhrase: '정답',
+  commands: {
+    SKIP: '다음, 건너뛰기, 건너뛰어, 넘어가, 넘겨, 패스, 스킵',
+    REPEAT: '다시, 반복, 다시 한번, 한 번 더, 다시 말해, 다시 말해 줘',
+    PAUSE: '일시 정지, 잠깐, 잠깐만, 잠깐만요, 잠시만요',
+    STOP: '그만, 정지, 중지, 종료, 멈춰, 스톱',
+    DONT_KNOW: '몰라요, 몰라, 모르겠어, 모르겠어요, 모르겠습니다, 모릅니다',
+    REGRADE: '맞았어요, 맞았어, 내가 맞았어, 제가 맞았어요',
+  },
+  courtesyWords: '주세요, 감사합니다, 고맙습니다',
+  fillers: '음, 어, 으음, 어어, 아, 저기',
+  clauseOpeners: '저는, 나는, 제가, 하지만, 그리고',
+  negationAffixes: '안, 않, 못, 없, 아니, 아닙, 아닌, 마세요, 마십시오, 지마, 말고, 모르, 몰라, 불, 비, 무, 미, 부',
+  opposites: '고/저, 상/하, 내/외, 전/후, 입/출/퇴, 왼/오른, 좌/우',
+  hasDecimalPoint: true,
+  cardinals: { 0: '제로' },
+  units: {
+    g: '그램',
+    kg: '킬로',
+    l: '리터',
+    m: '미터',
+    cm: '센티',
+    h: '시간',
+    min: '분',
+    '%': '퍼센트, 프로',
+    '°': '도',
+    c: '섭씨',
+    '€': '유로',
+    $: '달러',
+    '₩': '원',
+  },
+  metricPrefixes: { k: '킬로', d: '데시', c: '센티', m: '밀리', μ: '마이크로' },
+  symbols: { '.': '점', '+': '더하기, 플러스', '−': '빼기, 마이너스, 영하', '×': '곱하기', '/': '나누기' },
+  clockTimes: { '{h}시': 0, '{h}시 {m}분': 0, '{h}시 반': 30 },
+};

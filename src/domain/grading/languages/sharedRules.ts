@@ -1,0 +1,61 @@
+import type { ReplacementRule, TermList } from './languageRules';
+
+export const SHARED_FILLERS: TermList = 'hm, hmm, hmmm, mhm, mmm, uh, uhm, umm, ehm';
+
+export const SHARED_NEGATION_PREFIXES: TermList =
+  'a, an, anti, de, des, dez, dis, dys, il, im, in, ir, non, а, ан, анти, де, дез, дис, им, ин, ир';
+
+/** Greek and Latin word parts of medicine and science, in their Latin and Cyrillic spellings. */
+export const SHARED_OPPOSITES: TermList = [
+  'hyper/hypo, iper/ipo, ипер/ипо, іпер/іпо',
+  'tach/brad, taqu/brad, tah/brad, tak/brad, тах/брад',
+  'micro/macro/mili/milli, mikro/makro/mili/milli, микро/макро, мікро/макро, kilo/mega/giga/tera',
+  'intra/inter/extra/ekstra, интра/интер/экстра/екстра, endo/exo/ekso/egzo/ecto/ekto/epi/peri/myo/mio',
+  'эндо/экзо, ендо/екзо, sub/super/supra/infra, infer/super, anter/poster, pre/post, pré/post, prä/post, пре/пост',
+  'in/ex/eks, im/ex/eks, им/экс/екс, ин/экс/екс, ab/ad, аб/ад, aff/eff, afer/efer, homo/hetero, гомо/гетеро',
+  'mono/poly/poli, uni/bi/tri/multi, sys/dia, sis/dia, сис/диа, min/max/maks, мин/макс, benig/malig, olig/poly/poli',
+].join(', ');
+
+export const METRIC_PREFIXES: Record<string, TermList> = {
+  k: 'kilo',
+  d: 'deci, desi',
+  c: 'centi, senti',
+  m: 'milli, mili',
+  μ: 'micro, mikro',
+};
+
+/** Other ways to write a symbol. */
+export const SYMBOL_ABBREVIATIONS: Record<string, TermList> = {
+  kg: 'кг',
+  g: 'gr, г, гр',
+  mg: 'мг',
+  μg: 'mcg, мкг',
+  l: 'л',
+  ml: 'мл',
+  km: 'км',
+  m: 'м',
+  cm: 'см',
+  mm: 'мм',
+  h: 'ч',
+  min: 'мин',
+  s: 'sec, sek, сек',
+};
+
+export const STRESS_MARK_PATTERN = /[\u0300\u0301]/g;
+
+export const CYRILLIC_DEVOICING_RULES: ReplacementRule[] = [
+  [/б(?=ь?$)/, 'п'],
+  [/в(?=ь?$)/, 'ф'],
+  [/г$/, 'к'],
+  [/д(?=ь?$)/, 'т'],
+  [/ж$/, 'ш'],
+  [/з(?=ь?$)/, 'с'],
+];
+
+export const CZECH_SLOVAK_DEVOICING_RULES: ReplacementRule[] = [
+  [/b$/, 'p'],
+  [/d$/, 't'],
+  [/ď$/, 'ť'],
+  [/z$/, 's'],
+  [/ž$/, 'š'],
+];

@@ -1,0 +1,74 @@
+import { getAmericanByBritishSpelling } from './generatedTables';
+import { createQuantityTerms, type QuantityTerms } from './quantityTerms';
+import { foldTerms } from './termIndex';
+import type { LanguageCode } from '../../languages/languages';
+import { findLanguageCode } from '../../languages/languageTags';
+import { getLanguageRules } from '../languages/getLanguageRules';
+import type { LanguageRules, TermList } from '../languages/languageRules';
+import { SHARED_FILLERS, SHARED_NEGATION_PREFIXES, SHARED_OPPOSITES } from '../languages/sharedRules';
+import { createClockTimeRules, type ClockTimeRule } from '../quantities/clockTimes';
+import { createAlternation, splitTerms } from '../text/termLists';
+
+/** The rules of one language, folded and indexed for lookup. */
+export interface Lexicon {
+  /** Null for an unsupported language. */
+  languageCode: LanguageCode | null;
+  rules: LanguageRules;
+  findStandardWord: (word: string) => string | undefined;
+  fillerPattern: RegExp;
+  quantityTerms: QuantityTerms;
+  clockTimeRules: ClockTimeRule[];
+  /** Matches each free or bound negation in words that are joined by spaces. */
+  negationPattern: RegExp;
+  /** Each pattern matches the members of one group of opposites. */
+  oppositePatterns: RegExp[];
+  articles: Set<string>;
+}
+
+const lexiconsByLanguage = new Map<LanguageCode | null, Lexicon>();
+
+function foldTermLists(termLists: (TermList | undefined)[], rules: LanguageRules): string[] {
+  return foldTerms(termLists.flatMap(splitTerms), rules);
+}
+
+function createFillerPattern(rules: LanguageRules): RegExp {
+  const fillers = createAlternation([SHARED_FILLERS, rules.fillers].flatMap(splitTerms));
+  const attachedFillers = createAlternation(rules.isUnspaced ? splitTerms(rules.fillers) : []);
+  const separator = '[\\s,.!?…，、。،]';
+  return new RegExp(`(?<=^|${separator})${fillers}(?:$|${separator}+)|${attachedFillers}${separator}*`, 'gi');
+}
+
+function createNegationPattern(rules: LanguageRules): RegExp {
+  const words = createAlternation(foldTermLists([rules.negations], rules));
+  const prefixes = createAlternation(foldTermLists([rules.negationPrefixes, SHARED_NEGATION_PREFIXES], rules));
+  const affixes = createAlternation(foldTermLists([rules.negationAffixes], rules));
+  return new RegExp(`(?<=^| )(?:${words}(?= |$)|${prefixes}+)|${affixes}`, 'g');
+}
+
+function createLexicon(languageCode: LanguageCode | null): Lexicon {
+  const rules = getLanguageRules(languageCode);
+  const quantityTerms = createQuantityTerms(languageCode, rules);
+  const wordVariants = new Map(Object.entries(rules.wordVariants ?? {}));
+  const regionalSpellings = languageCode === 'en' ? getAmericanByBritishSpelling() : null;
+  return {
+    languageCode,
+    rules,
+    findStandardWord: (word) => wordVariants.get(word) ?? regionalSpellings?.get(word)?.[0],
+    fillerPattern: createFillerPattern(rules),
+    quantityTerms,
+    clockTimeRules: createClockTimeRules(rules, quantityTerms),
+    negationPattern: createNegationPattern(rules),
+    oppositePatterns: foldTermLists([rules.opposites, SHARED_OPPOSITES], rules).map(
+      (group) => new RegExp(createAlternation(group.split('/')), 'g'),
+    ),
+    articles: new Set(foldTermLists([rules.articles], rules)),
+  };
+}
+
+/** Builds the lexicon on the first use of its language. `languageTag` can name an unsupported language. */
+export function getLexicon(languageTag: string): Lexicon {
+  const languageCode = findLanguageCode(languageTag);
+  const lexicon = lexiconsByLanguage.get(languageCode) ?? createLexicon(languageCode);
+  lexiconsByLanguage.set(languageCode, lexicon);
+  return lexicon;
+}

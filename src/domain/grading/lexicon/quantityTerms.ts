@@ -1,0 +1,75 @@
+import { loadNumberWords } from './generatedTables';
+import { foldTerms, indexTerms } from './termIndex';
+import type { LanguageCode } from '../../languages/languages';
+import type { LanguageRules, TermList } from '../languages/languageRules';
+import { METRIC_PREFIXES, SYMBOL_ABBREVIATIONS } from '../languages/sharedRules';
+import { splitTerms } from '../text/termLists';
+
+export interface NumberWord {
+  value: number;
+  isOrdinal: boolean;
+}
+
+export interface QuantityTerms {
+  numberWords: Map<string, NumberWord>;
+  /** The word that is used for counting. */
+  cardinalsByValue: Map<number, string>;
+  numberConnectors: Set<string>;
+  symbolsByName: Map<string, string>;
+  symbolsByAbbreviation: Map<string, string>;
+}
+
+type Entry = [term: string, value: string];
+
+const METRIC_UNITS = ['g', 'l', 'm'];
+
+function listEntries(termListsByValue: Record<string, TermList> = {}, endings = ['']): Entry[] {
+  return Object.entries(termListsByValue).flatMap(([value, termList]) =>
+    splitTerms(termList).flatMap((term) => endings.map((ending): Entry => [term + ending, value])),
+  );
+}
+
+function indexNumberWords(languageCode: LanguageCode | null, rules: LanguageRules): Map<string, NumberWord> {
+  const generated = languageCode ? loadNumberWords(languageCode) : { cardinals: [], ordinals: [] };
+  const ordinalEndings = rules.ordinalEndings ? splitTerms(rules.ordinalEndings) : [''];
+  const ordinals = [...generated.ordinals, ...listEntries(rules.ordinals, ordinalEndings)];
+  const cardinals = [...generated.cardinals, ...listEntries(rules.cardinals)];
+  return indexTerms(
+    [
+      ...ordinals.map(([term, value]): [string, NumberWord] => [term, { value: Number(value), isOrdinal: true }]),
+      ...cardinals.map(([term, value]): [string, NumberWord] => [term, { value: Number(value), isOrdinal: false }]),
+    ],
+    rules,
+  );
+}
+
+function indexCardinalsByValue(numberWords: Map<string, NumberWord>): Map<number, string> {
+  const cardinalsByValue = new Map<number, string>();
+  numberWords.forEach(({ value, isOrdinal }, word) => {
+    if (!isOrdinal && !cardinalsByValue.has(value)) cardinalsByValue.set(value, word);
+  });
+  return cardinalsByValue;
+}
+
+function listUnitEntries(rules: LanguageRules): Entry[] {
+  const units = listEntries(rules.units, ['', ...splitTerms(rules.unitEndings)]);
+  const prefixes = listEntries({ ...METRIC_PREFIXES, ...rules.metricPrefixes });
+  const prefixedUnits = units
+    .filter(([, symbol]) => METRIC_UNITS.includes(symbol))
+    .flatMap(([name, symbol]) =>
+      prefixes.map(([prefix, prefixSymbol]): Entry => [prefix + name, prefixSymbol + symbol]),
+    );
+  return [...units, ...prefixedUnits];
+}
+
+export function createQuantityTerms(languageCode: LanguageCode | null, rules: LanguageRules): QuantityTerms {
+  const connectors = [...splitTerms(rules.symbols?.['&']), ...splitTerms(rules.numberConnectors)];
+  const numberWords = indexNumberWords(languageCode, rules);
+  return {
+    numberWords,
+    cardinalsByValue: indexCardinalsByValue(numberWords),
+    numberConnectors: new Set(foldTerms(connectors, rules)),
+    symbolsByName: indexTerms([...listUnitEntries(rules), ...listEntries(rules.symbols)], rules),
+    symbolsByAbbreviation: new Map(listEntries(SYMBOL_ABBREVIATIONS)),
+  };
+}

@@ -1,0 +1,64 @@
+import { hasSameReading } from './hasSameReading';
+import { getPinyinByCharacter, getPronunciationsByEnglishWord } from '../lexicon/generatedTables';
+import type { Lexicon } from '../lexicon/getLexicon';
+import { isNumberToken } from '../quantities/readTokens';
+import { applyRules } from '../text/foldText';
+import type { NormalizedText } from '../text/normalizeText';
+import { createKey } from '../text/splitWords';
+
+const SMALL_INTEGER_PATTERN = /^(?:\d\d?|100)\.?$/;
+
+/** Spells out the small numbers, because a recognizer writes "8" for "ate" and "20" for "vin". */
+function listSpokenWords({ writtenWords }: NormalizedText, { quantityTerms }: Lexicon): string[] {
+  return writtenWords.map((word) => {
+    if (!SMALL_INTEGER_PATTERN.test(word)) return word;
+    return quantityTerms.cardinalsByValue.get(Number(word)) ?? word;
+  });
+}
+
+function isEnglishHomophone(expectedWords: string[], responseWords: string[]): boolean {
+  if (expectedWords.length !== responseWords.length) return false;
+  const pronunciationsByWord = getPronunciationsByEnglishWord();
+  return expectedWords.every((expectedWord, index) => {
+    const responseWord = responseWords[index] ?? '';
+    const responsePronunciations = pronunciationsByWord.get(responseWord) ?? [];
+    return (
+      expectedWord === responseWord ||
+      responsePronunciations.some((pronunciation) => pronunciationsByWord.get(expectedWord)?.includes(pronunciation))
+    );
+  });
+}
+
+/** Returns the pinyin of Chinese text with its tone marks. */
+export function createPinyinKey({ writtenWords }: NormalizedText): string {
+  return createKey(writtenWords.map(findPinyin));
+}
+
+function findPinyin(character: string): string {
+  return getPinyinByCharacter().get(character)?.[0] ?? character;
+}
+
+function createPronunciationKey(words: string[], { languageCode, rules }: Lexicon): string {
+  if (languageCode === 'zh') return createKey(words.map(findPinyin));
+  return createKey(words.map((word) => applyRules(word, rules.pronunciationRules)));
+}
+
+/** Two different numbers never count as homophones, whatever reading the tables allow. */
+function hasOtherNumbers(expected: NormalizedText, response: NormalizedText): boolean {
+  const [expectedNumbers, responseNumbers] = [expected, response].map(({ tokens }) =>
+    tokens.filter(isNumberToken).map((token) => token.value),
+  );
+  return expectedNumbers?.length === responseNumbers?.length && expectedNumbers?.join() !== responseNumbers?.join();
+}
+
+/** Returns true if the texts sound the same, so that no recognizer could tell them apart. */
+export function isHomophone(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
+  if (expected.writtenWords.length === 0 || hasOtherNumbers(expected, response)) return false;
+  if (lexicon.languageCode === 'ja') return hasSameReading(expected.writtenKey, response.writtenKey);
+
+  const expectedWords = listSpokenWords(expected, lexicon);
+  const responseWords = listSpokenWords(response, lexicon);
+  if (lexicon.languageCode === 'en') return isEnglishHomophone(expectedWords, responseWords);
+  const expectedKey = createPronunciationKey(expectedWords, lexicon);
+  return expectedKey !== '' && expectedKey === createPronunciationKey(responseWords, lexicon);
+}

@@ -1,0 +1,67 @@
+import { expandBrackets, isFormula, removeNotes } from './cardText/brackets';
+import { expandWordSlashes, splitAtPhraseSlashes } from './cardText/expandSlashes';
+import { expandPlaceholders, moveTrailingArticle, removeGrammarNotes } from './cardText/grammarNotes';
+import { separateReadings } from './cardText/separateReadings';
+import { splitAtCommas, splitAtSemicolons } from './cardText/splitSynonyms';
+import { getLexicon, type Lexicon } from './lexicon/getLexicon';
+
+export interface CardTextOptions {
+  /** A BCP-47 tag, which can name an unsupported language. */
+  language: string;
+  /** True if the sides of the list have different languages. Only then does a comma separate synonyms. */
+  isTranslation: boolean;
+}
+
+interface ParsedCardText {
+  /** What the synthesizer reads: each synonym once, without hints. Empty only for blank text. */
+  speechText: string;
+  /** The distinct ways to answer, as a learner would write them. Never empty. */
+  acceptedForms: string[];
+}
+
+const SPACES_PATTERN = /[^\S\n]+/g;
+const STRAY_SPACE_PATTERN = / (?=[,.](?: |$))/g;
+const PUNCTUATION_ONLY_PATTERN = /^[\s,.!?。、]*$/;
+
+function cleanForms(forms: string[]): string[] {
+  const trimmedForms = forms.map((form) => form.replace(SPACES_PATTERN, ' ').replace(STRAY_SPACE_PATTERN, '').trim());
+  return [...new Set(trimmedForms)].filter((form) => !PUNCTUATION_ONLY_PATTERN.test(form));
+}
+
+function listSynonyms(text: string, lexicon: Lexicon, isTranslation: boolean): string[] {
+  return splitAtSemicolons(removeNotes(removeGrammarNotes(text, isTranslation)).trim())
+    .flatMap((synonym) => splitAtPhraseSlashes(synonym, lexicon))
+    .map((synonym) => moveTrailingArticle(synonym, lexicon))
+    .flatMap((synonym) => (isTranslation ? splitAtCommas(synonym, lexicon.rules) : synonym));
+}
+
+/** Returns all forms of `text`, and those that are read aloud: with the placeholders, without the brackets. */
+function listForms(text: string, { language, isTranslation }: CardTextOptions): { all: string[]; spoken: string[] } {
+  const lexicon = getLexicon(language);
+  const forms = expandPlaceholders(text, lexicon.rules).flatMap((placeholderVariant, placeholderIndex) =>
+    listSynonyms(placeholderVariant, lexicon, isTranslation).flatMap((synonym) =>
+      expandBrackets(synonym, lexicon.rules).map((bracketVariant, bracketIndex) => ({
+        texts: expandWordSlashes(bracketVariant, lexicon, isTranslation),
+        isSpoken: placeholderIndex === 0 && bracketIndex === 0,
+      })),
+    ),
+  );
+  return {
+    all: forms.flatMap((form) => form.texts),
+    spoken: forms.filter((form) => form.isSpoken).flatMap((form) => form.texts),
+  };
+}
+
+export function parseCardText(text: string, options: CardTextOptions): ParsedCardText {
+  const cardText = text.normalize('NFC').replace(SPACES_PATTERN, ' ').trim();
+  if (isFormula(cardText)) return { speechText: cardText, acceptedForms: [cardText] };
+
+  const { writtenText, readingText } = separateReadings(cardText);
+  const writtenForms = listForms(writtenText, options);
+  const readingForms = readingText === writtenText ? writtenForms : listForms(readingText, options);
+  const forms = cleanForms([...writtenForms.all, ...readingForms.all]);
+  // Text that is only punctuation or only a note is its own answer.
+  const acceptedForms = forms.length > 0 ? forms : [cardText];
+  const spokenForms = cleanForms(readingForms.spoken);
+  return { speechText: (spokenForms.length > 0 ? spokenForms : acceptedForms).join(', '), acceptedForms };
+}

@@ -1,0 +1,61 @@
+import { joinTokenValues, readTokens } from './readTokens';
+import type { LanguageRules } from '../languages/languageRules';
+import type { QuantityTerms } from '../lexicon/quantityTerms';
+import { foldText } from '../text/foldText';
+import { splitWords } from '../text/splitWords';
+
+export interface ClockTimeRule {
+  /** Token values and the placeholders {h}, {m} and {-m}. */
+  template: string[];
+  offsetMinutes: number;
+}
+
+const PLACEHOLDER_PATTERN = /(\{-?[hm]\}|:)/;
+const HOUR_PATTERN = /^(?:[01]?\d|2[0-4])$/;
+const MINUTE_PATTERN = /^[0-5]?\d$/;
+const DIGIT_PATTERN = /\d/;
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_HALF_DAY = 720;
+
+export function createClockTimeRules(rules: LanguageRules, terms: QuantityTerms): ClockTimeRule[] {
+  function parseSegment(segment: string): string[] {
+    if (PLACEHOLDER_PATTERN.test(segment)) return [segment];
+    const words = splitWords(foldText(segment, rules).replaceAll("'", ''));
+    return words.length === 0 ? [] : joinTokenValues(readTokens(words, terms)).split(' ');
+  }
+
+  return Object.entries({ '{h}:{m}': 0, ...rules.clockTimes })
+    .map(([phrase, offsetMinutes]) => ({
+      template: phrase.split(PLACEHOLDER_PATTERN).flatMap(parseSegment),
+      offsetMinutes,
+    }))
+    .sort((first, second) => second.template.length - first.template.length);
+}
+
+function matchesTemplate(values: string[], startIndex: number, template: string[]): boolean {
+  return template.every((element, offset) => {
+    const value = values[startIndex + offset] ?? '';
+    if (element === '{h}') return HOUR_PATTERN.test(value);
+    return element === '{m}' || element === '{-m}' ? MINUTE_PATTERN.test(value) : element === value;
+  });
+}
+
+function formatClockTime(values: string[], { template, offsetMinutes }: ClockTimeRule): string {
+  const readPlaceholder = (placeholder: string) => Number(values[template.indexOf(placeholder)] ?? 0);
+  const hour = readPlaceholder('{h}');
+  let minutes = hour * MINUTES_PER_HOUR + readPlaceholder('{m}') - readPlaceholder('{-m}') + offsetMinutes;
+  // "A quarter to one" is 12:45.
+  if (hour > 0 && minutes < MINUTES_PER_HOUR) minutes += MINUTES_PER_HALF_DAY;
+  return `${Math.floor(minutes / MINUTES_PER_HOUR)} : ${minutes % MINUTES_PER_HOUR}`;
+}
+
+/** Writes each time of day in `tokenText`, which holds token values joined by spaces, as "hour : minute". */
+export function convertClockTimes(tokenText: string, rules: ClockTimeRule[]): string {
+  if (!DIGIT_PATTERN.test(tokenText)) return tokenText;
+  const values = tokenText.split(' ');
+  for (let index = 0; index < values.length; index += 1) {
+    const rule = rules.find(({ template }) => matchesTemplate(values, index, template));
+    if (rule) values.splice(index, rule.template.length, formatClockTime(values.slice(index), rule));
+  }
+  return values.join(' ');
+}

@@ -1,0 +1,40 @@
+import { applyRules } from './foldText';
+import type { ReplacementRule } from '../languages/languageRules';
+
+const DASH_PATTERN = /[‐-—－]/g;
+const EXPONENT_PATTERN = /(?<=\d)[⁻⁰¹²³⁴-⁹]+/g;
+const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
+const DEGREE_LOOKALIKE_PATTERN = /[º˚](?= ?[CF]\b)/g;
+const TRAILING_MINUS_PATTERN = /(?<=\b[A-Z0][A-Za-z]?)-\s*$/g;
+const SUBTRACTION_PATTERN = /(?<=\d ?|\) ?|(?:^|[\d\s(=+])[A-Za-z] ?)-(?= ?(?:\(|[A-Za-z](?:$|[\s)=+])))/g;
+const MINUS_OR_RANGE_PATTERN = /(?<![A-Za-zÀ-ת])-(?= ?[$€£.,]?\d)|(?<=\d ?)[~〜～](?= ?\d)/g;
+const MULTIPLICATION_PATTERN = /(?<=\d ?)x(?= |\d|$)|(?<=[\d)] ?|\b[A-Za-z] ?)[*·](?= ?[\w(])| \* /g;
+
+const NOTATION_RULES: ReplacementRule[] = [
+  [DASH_PATTERN, '-'],
+  [EXPONENT_PATTERN, '^$&'],
+  [VULGAR_FRACTION_PATTERN, ' $&'],
+  [DEGREE_LOOKALIKE_PATTERN, '°'],
+  [TRAILING_MINUS_PATTERN, '−'],
+  [SUBTRACTION_PATTERN, '−'],
+  [MINUS_OR_RANGE_PATTERN, '−'],
+  [MULTIPLICATION_PATTERN, '×'],
+];
+
+/** Matches I to XXXIX. A single letter at the start, or a lowercase "vi", is more likely a word. */
+const ROMAN_NUMERAL_PATTERN = /(?:(?<= )[IVX]+|^[IVX]{2,}|(?<= )x*v?iii?)(?=(?:e|er|ème)?(?:$|[ .,;:!?]))/g;
+const ROMAN_ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
+const ROMAN_NUMERALS = ['', 'X', 'XX', 'XXX'].flatMap((tens) => ROMAN_ONES.map((ones) => tens + ones));
+
+/** Protects what folding would lose: "10²" would become "102", and a minus sign would pass for a hyphen. */
+export function markNotation(text: string): string {
+  return applyRules(text, NOTATION_RULES);
+}
+
+/** Writes "Henry VIII" as "Henry 8.", where the period allows both a cardinal and an ordinal reading. */
+export function convertRomanNumerals(text: string): string {
+  return text.replace(ROMAN_NUMERAL_PATTERN, (numeral) => {
+    const value = ROMAN_NUMERALS.indexOf(numeral.toUpperCase());
+    return value > 0 ? `${value}.` : numeral;
+  });
+}
