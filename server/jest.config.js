@@ -1,7 +1,8 @@
 module.exports = {
-  testMatch: ['<rootDir>/test/**/*.test.ts'],
+  // The tests also load the app's purchase code, which needs the repository's Babel configuration.
+  rootDir: '..',
+  roots: ['<rootDir>/server/test'],
   testTimeout: 60_000,
-  globalSetup: '<rootDir>/test/support/globalSetup.ts',
-  transform: { '\\.[jt]s$': ['babel-jest', { rootMode: 'upward' }] },
-  transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|kysely)/)'],
+  globalSetup: '<rootDir>/server/test/support/globalSetup.ts',
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|cookie|kysely)/)'],
 };

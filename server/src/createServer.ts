@@ -1,6 +1,7 @@
 import { fastify, type FastifyInstance } from 'fastify';
 
 import { openDatabase } from './database';
+import { disableKeepAliveOnClose } from './lifecycle';
 import { createLoggerOptions, type LogStream } from './logging';
 import type { PaymentGateway } from './paymentGateway';
 import { registerRateLimit } from './rateLimit';
@@ -30,6 +31,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     trustProxy: trustedProxies ?? false,
   });
   server.setErrorHandler(handleError);
+  disableKeepAliveOnClose(server);
   await registerRateLimit(server, rateLimitPerMinute);
 
   const database = await openDatabase(databaseUrl, (error) => {

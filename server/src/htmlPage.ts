@@ -1,20 +1,25 @@
 import type { FastifyReply } from 'fastify';
 
+// The colours are those of the app's theme, which the server cannot import because it depends on React Native.
 const STYLE_SHEET = `
-  :root { color-scheme: light dark; --background: #ffffff; --text: #16181d; --muted: #555b66; --accent: #16181d; --on-accent: #ffffff; }
+  :root { --background: #F4F6F2; --text: #10211E; --text-muted: #526360; --primary: #0B6B5C; --on-primary: #FFFFFF; }
   @media (prefers-color-scheme: dark) {
-    :root { --background: #111317; --text: #f2f3f5; --muted: #aab0bb; --accent: #f2f3f5; --on-accent: #111317; }
+    :root { --background: #0B1413; --text: #EDF4F1; --text-muted: #9BAFAA; --primary: #6FDDBE; --on-primary: #06241F; }
   }
-  body { margin: 0; min-height: 100dvh; display: grid; place-items: center; }
-  body { background: var(--background); color: var(--text); font: 1.0625rem/1.5 system-ui, sans-serif; }
-  main { box-sizing: border-box; width: 100%; max-width: 26rem; padding: 1.5rem; }
-  h1 { margin: 0.25rem 0 0.75rem; font: 600 2rem/1.2 ui-serif, Georgia, serif; }
-  small { color: var(--accent); font-size: 0.9375rem; font-weight: 600; }
-  p { margin: 0 0 2rem; color: var(--muted); }
-  .button { display: block; box-sizing: border-box; width: 100%; margin-top: 0.75rem; padding: 0.875rem; }
-  .button { border: 1px solid var(--accent); border-radius: 0.75rem; background: none; color: var(--accent); }
-  .button { font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
-  .button.primary { background: var(--accent); color: var(--on-accent); }
+  body {
+    display: grid; place-items: center; min-height: 100dvh; margin: 0;
+    background: var(--background); color: var(--text); font: 1.0625rem/1.5 system-ui, sans-serif; text-align: center;
+  }
+  main { box-sizing: border-box; width: 100%; max-width: 26rem; padding: 1.25rem; }
+  small { color: var(--primary); font-size: 0.9375rem; font-weight: 700; }
+  h1 { margin: 0.375rem 0 0.75rem; font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.02em; }
+  p { margin: 0 0 2rem; color: var(--text-muted); text-wrap: balance; }
+  .button {
+    display: block; box-sizing: border-box; width: 100%; margin-top: 0.75rem; padding: 0.875rem;
+    border: 1px solid var(--primary); border-radius: 1.75rem; background: none; color: var(--primary);
+    font: inherit; font-weight: 700; text-decoration: none; cursor: pointer;
+  }
+  .button.primary { background: var(--primary); color: var(--on-primary); }
   .button:active { opacity: 0.7; }
 `;
 

@@ -10,6 +10,17 @@ export function closeOnSignal(server: FastifyInstance): void {
   }
 }
 
+/** `close` ends only idle connections, so one with a request in flight would delay it by the keep-alive timeout. */
+export function disableKeepAliveOnClose(server: FastifyInstance): void {
+  let isClosing = false;
+  server.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  server.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('Connection', 'close');
+  });
+}
+
 /** Uses messages only, because other properties of an error can hold DATABASE_URL with its password. */
 function describeError(error: unknown): string {
   if (error instanceof AggregateError) return error.errors.map(describeError).join(', ');

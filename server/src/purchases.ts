@@ -14,7 +14,7 @@ export interface PurchaseContext {
 }
 
 /** The reference is a bearer secret, so the database and the gateway see only its hash. */
-function derivePurchaseId(reference: string): string {
+export function derivePurchaseId(reference: string): string {
   return hash('sha256', reference);
 }
 
@@ -40,7 +40,7 @@ export async function getPurchaseStatus(context: PurchaseContext, reference: str
   return { kind: 'paid', receipt: signReceipt(reference, receiptSigningKey) };
 }
 
-/** Idempotent: a reference has one payment for good, and its URL is returned only after the purchase is stored. */
+/** Idempotent: a reference has at most one payment, whose URL is returned only after the purchase is stored. */
 export async function startCheckout(context: PurchaseContext, reference: string): Promise<PurchaseStatus> {
   const status = await getPurchaseStatus(context, reference);
   if (status.kind !== 'unknownReference') return status;

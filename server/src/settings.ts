@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import * as v from 'valibot';
 
 import { derivePublicKey, receiptKeySchema } from '../../src/domain/purchase/receipt';
@@ -13,6 +15,11 @@ const POSTGRES_URL = /^postgres(ql)?:\/\//;
 const HTTP_URL = /^https?:\/\/[^\s?#]+$/;
 const STRIPE_SECRET_OR_RESTRICTED_KEY = /^(sk|rk)_\w+$/;
 const TRAILING_SLASH = /\/$/;
+const CIDR_PREFIX_LENGTH = /\/\d+$/;
+
+function isAddressList(text: string): boolean {
+  return text.split(',').every((entry) => isIP(entry.trim().replace(CIDR_PREFIX_LENGTH, '')) !== 0);
+}
 
 // Each check has its own message, because valibot's default messages quote the value, which may be a secret.
 const integerSchema = v.pipe(v.string(), v.digits('must be a non-negative integer'), v.transform(Number));
@@ -32,7 +39,7 @@ const environmentSchema = v.object(
       v.pipe(integerSchema, v.minValue(1, 'must be at least 1')),
       String(DEFAULT_RATE_LIMIT_PER_MINUTE),
     ),
-    TRUSTED_PROXIES: v.optional(v.string()),
+    TRUSTED_PROXIES: v.optional(v.pipe(v.string(), v.check(isAddressList, 'must list IP addresses or CIDR ranges'))),
   },
   'is not set',
 );

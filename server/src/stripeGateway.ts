@@ -32,10 +32,12 @@ function getDeclineReason(paymentIntent: Stripe.PaymentIntent | null): string | 
 function getSessionStatus(session: Stripe.Checkout.Session): PaymentStatus {
   const paymentIntent = requireExpanded(session.payment_intent, 'payment_intent');
 
-  if (session.payment_status === 'paid') {
-    const charge = requireExpanded(paymentIntent?.latest_charge, 'payment_intent.latest_charge');
+  // The PaymentIntent takes precedence over the session: the app discards the reference of an expired payment.
+  if (paymentIntent?.status === 'succeeded') {
+    const charge = requireExpanded(paymentIntent.latest_charge, 'payment_intent.latest_charge');
     return { kind: charge?.refunded ? 'refunded' : 'paid' };
   }
+  if (paymentIntent?.status === 'processing') return { kind: 'processing' };
   if (session.status === 'expired') return { kind: 'expired' };
   if (session.status === 'open' && session.url !== null) {
     return { kind: 'open', paymentUrl: session.url, declineReason: getDeclineReason(paymentIntent) };

@@ -30,6 +30,8 @@ export function signReceipt(receiptId: string, signingKey: string): Receipt {
 /** Returns false for a malformed `signature`, and for every receipt if `publicKey` is empty or malformed. */
 export function verifyReceipt({ receiptId, signature }: Receipt, publicKey: string): boolean {
   if (!v.is(receiptKeySchema, publicKey) || !HEX_OF_64_BYTES.test(signature)) return false;
+  // Window size 1 skips the precomputed table, which costs more than it saves for one verification per launch.
+  ed25519.Point.BASE.precompute(1);
   // ZIP 215 rules, the default, accept forged signatures under a small-order key such as an all-zero placeholder.
   const options = { zip215: false };
   return ed25519.verify(hex.decode(signature), encodeSignedMessage(receiptId), hex.decode(publicKey), options);
