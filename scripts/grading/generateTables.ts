@@ -5,6 +5,7 @@ import path from 'node:path';
 import { createPinyinRows, createSimplifiedCharacterRows } from './chineseTables';
 import { createAmericanSpellingRows, createHomophoneRows } from './englishTables';
 import { createReadingRows } from './japaneseTables';
+import { createMonthNameTable } from './monthNameTable';
 import { createNumberWordTables } from './numberWordTables';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/grading');
@@ -20,6 +21,7 @@ if (!existsSync(edictPath)) {
 }
 
 writeTable('numberWords.json', createNumberWordTables());
+writeTable('monthNames.json', createMonthNameTable());
 writeTable('englishHomophones.json', createHomophoneRows());
 writeTable('englishSpellings.json', createAmericanSpellingRows());
 writeTable('chinesePinyin.json', createPinyinRows());

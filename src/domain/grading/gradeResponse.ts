@@ -37,7 +37,7 @@ export function gradeResponse(request: GradeRequest): GradeResult {
     // A stopped session cannot be resumed, so "stop" as a lower alternative of "top" must not end it.
     if (command === 'STOP' && rank > 0) continue;
     if (command) return command;
-    if (forms.some((form) => isSimilarMatch(form, response, lexicon)) && !isOtherAnswer(response)) return 'CORRECT';
+    if (isSimilarMatch(forms, response, lexicon) && !isOtherAnswer(response)) return 'CORRECT';
   }
   return 'WRONG';
 }

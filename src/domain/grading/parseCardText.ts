@@ -21,11 +21,16 @@ interface ParsedCardText {
 
 const SPACES_PATTERN = /[^\S\n]+/g;
 const STRAY_SPACE_PATTERN = / (?=[,.](?: |$))/g;
+const SENTENCE_END_PATTERN = /[.!?;。！？؟।]$/;
 const PUNCTUATION_ONLY_PATTERN = /^[\s,.!?。、]*$/;
 
 function cleanForms(forms: string[]): string[] {
   const trimmedForms = forms.map((form) => form.replace(SPACES_PATTERN, ' ').replace(STRAY_SPACE_PATTERN, '').trim());
   return [...new Set(trimmedForms)].filter((form) => !PUNCTUATION_ONLY_PATTERN.test(form));
+}
+
+function joinSpokenForms(forms: string[]): string {
+  return forms.reduce((speechText, form) => speechText + (SENTENCE_END_PATTERN.test(speechText) ? ' ' : ', ') + form);
 }
 
 function listSynonyms(text: string, lexicon: Lexicon, isTranslation: boolean): string[] {
@@ -63,5 +68,5 @@ export function parseCardText(text: string, options: CardTextOptions): ParsedCar
   // Text that is only punctuation or only a note is its own answer.
   const acceptedForms = forms.length > 0 ? forms : [cardText];
   const spokenForms = cleanForms(readingForms.spoken);
-  return { speechText: (spokenForms.length > 0 ? spokenForms : acceptedForms).join(', '), acceptedForms };
+  return { speechText: joinSpokenForms(spokenForms.length > 0 ? spokenForms : acceptedForms), acceptedForms };
 }

@@ -4,15 +4,24 @@ import { createAlternation } from '../text/termLists';
 
 /** Matches the endings in "der Hund, -e", "der Satz, -ä, e", "das Haus, ¨-er" and "der Lehrer, -". */
 const INFLECTION_PATTERN = /, ?(?:[-–¨~]|"-)[-¨"a-zà-ÿа-я()/]*(?:, ?[a-z]{1,2})?(?= ?(?:$|[,;(/]))/g;
-const GRAMMAR_LABEL_PATTERN =
-  /(?<=[^\d\s,]{2})(?:, ?(?:[mfn]|pl|sg)\.?| (?:[mfnv]|pl|sg|adj|adv)\.| n[mf]\.?| ?\+ ?(?:Akk|Dat|Gen|[Ii]nf|[Ss]ubj)\.?)(?=$|[,;])/g;
+const SPACED_INFLECTION_PATTERN = /(?<=[^\d\s]{3}) [-¨][-¨a-zäöü]{1,4}$/;
+/** Matches the labels in "chien, m", "lit n.m.", "maison f" and "quick adj.". */
+const TRAILING_LABEL_PATTERN =
+  /(?<=[^\d\s,]{2})(?:, ?(?:[mfn]|pl|sg)\.?| (?:n\.? ?)?[mf]\.?(?: ?pl\.?)?| (?:[nv]|v\.? ?[ti]r?|pl|sg|adj|adv)\.)(?=$|[,;])/g;
+const LEADING_LABEL_PATTERN = /(?<=^|; )(?:n|v[ti]?|adj|adv|prep|conj)\. /g;
+const CASE_LABEL_PATTERN = / ?\+ ?(?:Akk|Dat|Gen|[Ii]nf|[Ss]ubj)\.?(?=$|[,;])/g;
 const TRAILING_ARTICLE_PATTERN = /^([^\s,]+), ?([^\s,]+)$/;
 const OPEN_SLOT_PATTERN = /(?<!\d ?)[~〜～](?! ?\d)/g;
 
 /** Removes the endings and labels that a dictionary adds to a headword. */
 export function removeGrammarNotes(text: string, isTranslation: boolean): string {
   const headwordText = text.replace(INFLECTION_PATTERN, '').replace(OPEN_SLOT_PATTERN, '');
-  return isTranslation ? headwordText.replace(GRAMMAR_LABEL_PATTERN, '') : headwordText;
+  if (!isTranslation) return headwordText;
+  return headwordText
+    .replace(SPACED_INFLECTION_PATTERN, '')
+    .replace(TRAILING_LABEL_PATTERN, '')
+    .replace(LEADING_LABEL_PATTERN, '')
+    .replace(CASE_LABEL_PATTERN, '');
 }
 
 /** Writes "Hund, der" as "der Hund". */

@@ -3,7 +3,8 @@ import { convertToHiragana } from '../text/kana';
 /** Matches Japanese text and the kana in brackets after it. Anki puts a space before the text. */
 const ANNOTATED_TEXT_PATTERN = /([\d０-９々〇ぁ-ー一-鿿]+) ?([[(（［【《])([ぁ-ー ]+)[\])）］】》]/g;
 const KANJI_RUN_PATTERN = /[\d０-９々〇ゖ一-鿿]+/;
-const WORD_START_PATTERN = /^[\d０-９〇一-鿿ァ-ヶおご]/;
+/** A single hiragana before a kanji is a particle, unless it is an honorific prefix. */
+const WORD_START_PATTERN = /^(?:[\d０-９〇一-鿿ァ-ヶおご]|[ぁ-ん]{2})/;
 const ROUND_BRACKET_PATTERN = /[(（]/;
 const OPTIONAL_SUFFIX_PATTERN = /^(?:を?する|です|[なのにとをだ])$/;
 
@@ -24,10 +25,8 @@ function isPossibleReading(word: string, reading: string): boolean {
 /** Returns the index in `text` of the word that `reading` belongs to, or -1: in 私は学生[がくせい] it is 2. */
 function findWordStart(text: string, bracket: string, reading: string): number {
   if (ROUND_BRACKET_PATTERN.test(bracket) && OPTIONAL_SUFFIX_PATTERN.test(reading)) return -1;
-  return [...text].findIndex(
-    (character, index) =>
-      (index === 0 || WORD_START_PATTERN.test(character)) && isPossibleReading(text.slice(index), reading),
-  );
+  const suffixes = [...text].map((_, index) => text.slice(index));
+  return suffixes.findIndex((suffix) => WORD_START_PATTERN.test(suffix) && isPossibleReading(suffix, reading));
 }
 
 /** Returns お元気ですか and おげんきですか for お元気[げんき]ですか. Without readings, both equal `cardText`. */

@@ -1,4 +1,5 @@
-import type { LanguageRules } from '../languages/languageRules';
+import type { LanguageRules, TermList } from '../languages/languageRules';
+import { foldTerms } from '../lexicon/termIndex';
 import { splitTerms } from '../text/termLists';
 
 const SEMICOLON_PATTERN = /[;；؛\n]| \| /;
@@ -6,8 +7,7 @@ const SEMICOLON_SENTENCE_PATTERN = /^[A-ZÀ-ÞА-Я][^;]* [^;.]*; [^;]* [^;]*\.$
 /** The Greek question mark is a semicolon. */
 const GREEK_QUESTION_PATTERN = /[ά-ώ];(?: \(.*\))?$/;
 const COMMA_PATTERN = /(?<!\d),|,(?!\d)|[，、،]/;
-const SENTENCE_PUNCTUATION_PATTERN = /[!?。！？؟।¿¡]|(?<!\.)\.["”“»]?$/;
-const INFINITIVE_PATTERN = /^to /;
+const SENTENCE_PUNCTUATION_PATTERN = /[!?;。！？؟।¿¡]|(?<!\.)\.["”“»]?$/;
 const BRACKETED_TEXT_PATTERN = /[(（[].*?[)）\]]/g;
 const MAX_SYNONYM_WORD_COUNT = 3;
 const MAX_UNSPACED_SYNONYM_LENGTH = 5;
@@ -24,37 +24,34 @@ export function splitAtSemicolons(text: string): string[] {
   return isSentence ? [text] : splitText(text, SEMICOLON_PATTERN);
 }
 
-function isCapitalized(text: string): boolean {
-  return text.charAt(0) !== text.charAt(0).toLowerCase();
+function startsInLowercase(text: string): boolean {
+  return text.charAt(0) !== text.charAt(0).toUpperCase();
 }
 
-function isClause(part: string, rules: LanguageRules): boolean {
-  const isLong = rules.isUnspaced
-    ? part.length > MAX_UNSPACED_SYNONYM_LENGTH
-    : part.split(' ').length > MAX_SYNONYM_WORD_COUNT;
-  const wordEnd = rules.isUnspaced ? '' : ' ';
-  const hasOpener = splitTerms(rules.clauseOpeners).some(
-    (opener) =>
-      part.length > opener.length &&
-      part
-        .toLowerCase()
-        .replace("'", ' ')
-        .startsWith(opener + wordEnd),
-  );
-  return isLong || hasOpener;
+function isLongPhrase(part: string, { isUnspaced }: LanguageRules): boolean {
+  return isUnspaced ? part.length > MAX_UNSPACED_SYNONYM_LENGTH : part.split(' ').length > MAX_SYNONYM_WORD_COUNT;
 }
 
 /** Recognizes a sentence that has no final punctuation from the `parts` between its commas. */
 function arePartsOfSentence(parts: string[], rules: LanguageRules): boolean {
-  const [firstPart = '', ...otherParts] = parts;
-  if (INFINITIVE_PATTERN.test(firstPart) && otherParts.some((part) => INFINITIVE_PATTERN.test(part))) return false;
-  const courtesyWords = splitTerms(rules.courtesyWords);
-  const courtesyCount = parts.filter((part) => courtesyWords.includes(part.toLowerCase())).length;
-  const hasSentenceCase = isCapitalized(firstPart) && otherParts.some((part) => !isCapitalized(part));
+  const listTerms = (termList: TermList | undefined) => foldTerms(splitTerms(termList), rules);
+  const foldedParts = foldTerms(parts, rules);
+  const [firstPart = '', ...otherParts] = foldedParts;
+  const courtesyWords = listTerms(rules.courtesyWords);
+  const openers = listTerms(rules.clauseOpeners).map((opener) => (rules.isUnspaced ? opener : `${opener} `));
+  const isClause = (part: string) =>
+    openers.some((opener) => part !== opener && part.replace("'", ' ').startsWith(opener));
+  const isDictionaryEntry = startsInLowercase(parts[0] ?? '') || firstPart.startsWith('to ');
+  const haveSameFirstWord = new Set(foldedParts.map((part) => part.split(' ')[0])).size === 1;
+
+  if (isDictionaryEntry && haveSameFirstWord) return false;
+  if (foldedParts.every((part) => courtesyWords.includes(part))) return false;
+  if (foldedParts.some(isClause) || otherParts.some((part) => courtesyWords.includes(part))) return true;
+  if (isDictionaryEntry) return parts.every((part) => isLongPhrase(part, rules));
   return (
-    parts.some((part) => isClause(part, rules)) ||
-    (courtesyCount > 0 && courtesyCount < parts.length) ||
-    (hasSentenceCase && parts.some((part) => part.includes(' ')))
+    [...courtesyWords, ...listTerms(rules.replyWords)].includes(firstPart) ||
+    parts.some((part) => isLongPhrase(part, rules)) ||
+    (parts.some(startsInLowercase) && parts.some((part) => part.includes(' ')))
   );
 }
 

@@ -19,6 +19,7 @@ export const ARABIC_RULES: LanguageRules = {
   courtesyWords: 'من فضلك, لو سمحت, رجاء, شكرا',
   fillers: 'اه, آه, امم, اممم, مم, يعني',
   clauseOpeners: 'أنا, أنت, هو, هي, هذا, لا, هل, كيف, ما, أين, لكن',
+  replyWords: 'نعم, لا',
   genderEndings: '/ة',
   spellingRules: [
     [VOWEL_MARK_PATTERN, ''],
@@ -61,7 +62,9 @@ export const ARABIC_RULES: LanguageRules = {
     200: 'مئتين, مئتا',
     2000: 'ألفان',
     1000000: 'ملايين',
+    2000000: 'مليونان, مليونين',
   },
+  multiples: 'تين, تان, يومين, أسبوعين, شهرين, عامين, قرصين',
   units: {
     g: 'غرام, جرام',
     kg: 'كيلو, كغ, كجم',

@@ -14,6 +14,7 @@ export const BULGARIAN_RULES: LanguageRules = {
   courtesyWords: 'моля, благодаря',
   fillers: 'ъ, ъъ, ъъъ, ъм, хм, ммм, ами',
   clauseOpeners: 'аз, ти, вие, той, тя, това, как, какво, къде, че, но, а, защото, ако',
+  replyWords: 'да, не',
   genderEndings: 'ен/на, /а, /о, /ка',
   spellingRules: [
     [STRESS_MARK_PATTERN, ''],

@@ -13,6 +13,7 @@ export const CATALAN_RULES: LanguageRules = {
   courtesyWords: 'si us plau, sisplau, per favor, gràcies',
   fillers: 'eh, ehh, ah, doncs',
   clauseOpeners: 'jo, tu, em, no, és, soc, com, què, on, que, però, perquè, si, i',
+  replyWords: 'sí, no',
   genderEndings: 'e/a, t/da, /a, /na, /s',
   spellingRules: [[/l[·.]l/g, 'll']],
   expansionRules: [

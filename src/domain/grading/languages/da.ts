@@ -1,4 +1,5 @@
 import type { LanguageRules } from './languageRules';
+import { DOTTED_TIME_RULE } from './sharedRules';
 
 export const DANISH_RULES: LanguageRules = {
   correctPhrase: 'Rigtigt',
@@ -13,6 +14,7 @@ export const DANISH_RULES: LanguageRules = {
   courtesyWords: 'tak, venligst',
   fillers: 'øh, øhm, æh, eh',
   clauseOpeners: 'jeg, du, han, hun, vi, det, hvordan, hvad, hvor, men, fordi, hvis, og',
+  replyWords: 'ja, nej',
   placeholders: { ngn: 'nogen', ngt: 'noget' },
   spellingRules: [[/é/g, 'e']],
   wordVariants: { kl: 'klokken', dr: 'doktor', nr: 'nummer' },
@@ -22,6 +24,7 @@ export const DANISH_RULES: LanguageRules = {
     [/(?<=[lnr])d$/, ''],
     [/^v(?:ej|æ)r$/, 'ver'],
   ],
+  expansionRules: [DOTTED_TIME_RULE],
   negations: 'ikke, ej, ingen, intet, ingenting, aldrig, nej, uden, hverken',
   negationPrefixes: 'u, mis',
   negationAffixes: 'løs, fri',

@@ -16,6 +16,7 @@ export const GERMAN_RULES: LanguageRules = {
   courtesyWords: 'bitte, danke',
   fillers: 'äh, ähm, ähh, öh, öhm, ah, eh, em, oh',
   clauseOpeners: 'ich, du, er, sie, es, wir, wie, was, wo, wann, wer, warum, dass, weil, wenn, ob, aber, und',
+  replyWords: 'ja, nein, doch',
   placeholders: {
     jd: 'jemand',
     jmd: 'jemand',
@@ -29,6 +30,10 @@ export const GERMAN_RULES: LanguageRules = {
   genderEndings: 'e/in, /in, en/innen, /innen, /e, /r, /n, /s, /er, /es, /en',
   spellingRules: [[OPTIONAL_SHARP_S_PATTERN, 'ss']],
   expansionRules: [
+    [/\bz\. ?b\b\.?/g, 'zum beispiel'],
+    [/\bd\. ?h\b\.?/g, 'das heisst'],
+    [/(?<=\d\d) zu (?=\d\d)/g, '/'],
+    [/(?<=\d)\.(?=\d\d uhr)/g, ':'],
     [/'s\b|(?<=\b(?:geht|gibt))s\b/g, ' es'],
     [/(?:und)?einhalb/g, ' ein halb'],
   ],
@@ -57,7 +62,7 @@ export const GERMAN_RULES: LanguageRules = {
     [/(?<=[aeouöü])h(?=[lmnr])/g, ''],
     [/ie(?=[dnb](?:e|$))/g, 'i'],
     [/chs/g, 'x'],
-    [/^dass$/, 'das'],
+    [/(?<=^das)s$|(?<=^man)n$/, ''],
     [/sst$/, 'st'],
     [/d$/, 't'],
     [/b$/, 'p'],
@@ -68,12 +73,14 @@ export const GERMAN_RULES: LanguageRules = {
   negationPrefixes: 'miss, ent',
   negationAffixes: 'un, nicht, los, frei',
   opposites:
-    'über/unter, ober/unter, ein/aus, auf/ab/zu, an/aus/ab, vor/nach/rück, vorder/hinter, innen/aussen, link/recht, hoch/tief, nord/süd, ost/west, ektomie/otomie/ostomie',
+    'über/unter, ober/unter, ein/aus, auf/ab/zu, an/aus/ab, vor/nach/rück, vorder/hinter, innen/aussen, link/recht, hoch/tief, nord/süd, ost/west, stündlich/täglich/wöchentlich/monatlich, ektomie/otomie/ostomie',
   articles:
     'der, die, das, den, dem, des, ein, eine, einen, einem, einer, eines, im, ins, am, ans, zum, zur, vom, beim',
   hasGenderedArticles: true,
   cardinals: { 1.5: 'anderthalb' },
+  multiples: 'doppel, dutzend',
   units: {
+    'm 2': 'Quadratmeter',
     g: 'Gramm',
     kg: 'Kilo',
     l: 'Liter',

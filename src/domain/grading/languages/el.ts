@@ -13,6 +13,7 @@ export const GREEK_RULES: LanguageRules = {
   courtesyWords: 'παρακαλώ, ευχαριστώ',
   fillers: 'ε, εε, εεε, εμ, χμ',
   clauseOpeners: 'εγώ, εσύ, δεν, είμαι, είναι, τι, πώς, πού, ότι, αλλά, γιατί, αν, και',
+  replyWords: 'ναι, όχι',
   genderEndings: 'ος/η, ός/ή, ος/α, ός/ά, ος/ο, ός/ό',
   spellingRules: [[/ς/g, 'σ']],
   expansionRules: [[/(?<=\d)(?:οσ|ου|ησ|ο|η)(?![ά-ώ])/g, 'º']],

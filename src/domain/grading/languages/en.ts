@@ -19,6 +19,7 @@ export const ENGLISH_RULES: LanguageRules = {
   courtesyWords: 'please, thanks, thank you',
   fillers: 'um, er, erm, ah, eh, oh, uhh',
   clauseOpeners: 'i, you, he, she, it, we, they, how, what, where, when, who, why, but, because, if, and',
+  replyWords: 'yes, no',
   placeholders: {
     sb: 'somebody',
     sth: 'something',
@@ -38,6 +39,9 @@ export const ENGLISH_RULES: LanguageRules = {
     [/ñ/g, 'n'],
   ],
   expansionRules: [
+    [/(?<=\b[a-z]{1,2}) squared\b/g, '2'],
+    [/ squared\b/g, '^2'],
+    [/\be\. ?g\b\.?/g, 'for example'],
     [INFINITIVE_MARKER_PATTERN, ''],
     [BRITISH_DIGRAPH_PATTERN, ''],
     [/\b(?:can't|cannot)\b/g, 'can not'],
@@ -76,11 +80,13 @@ export const ENGLISH_RULES: LanguageRules = {
   negationPrefixes: 'un, mis, ab, mal, counter',
   negationAffixes: 'less',
   opposites:
-    'over/under, up/down, in/out, on/off, in/de, en/de, left/right, before/after, above/below, high/low, upper/lower, north/south, east/west, ectomy/otomy/ostomy',
+    'over/under, up/down, in/out, on/off, in/de, en/de, left/right, before/after, above/below, high/low, upper/lower, north/south, east/west, hourly/daily/weekly/monthly, ectomy/otomy/ostomy',
   articles: 'the, a, an',
   hasDecimalPoint: true,
   cardinals: { 0: 'nought', 100: 'a hundred', 1000: 'a thousand', 1000000: 'a million' },
+  multiples: 'once, twice, thrice, double, triple, dozen',
   units: {
+    'm 2': 'square meter',
     g: 'gram',
     kg: 'kilo',
     l: 'liter',
@@ -98,6 +104,7 @@ export const ENGLISH_RULES: LanguageRules = {
     '¢': 'cent',
     oz: 'ounce',
     ft: 'foot, feet',
+    mi: 'mile',
     mph: 'miles per hour',
     mmol: 'millimole',
     mmhg: 'millimeters of mercury',
@@ -116,6 +123,7 @@ export const ENGLISH_RULES: LanguageRules = {
     '<': 'less than',
     '>': 'greater than',
     '#': 'sharp',
+    '12 : 0': 'noon',
     '/2': 'half, a half',
     '/3': 'thirds',
     '/4': 'quarter, quarters, a quarter',

@@ -23,6 +23,7 @@ export const SPANISH_RULES: LanguageRules = {
   courtesyWords: 'por favor, gracias',
   fillers: 'eh, em, ehh, ah, pues',
   clauseOpeners: 'yo, tú, usted, me, te, no, es, soy, estoy, cómo, qué, dónde, que, pero, porque, si, y',
+  replyWords: 'sí, no',
   placeholders: { algn: 'alguien', alg: 'alguien' },
   genderEndings: 'o/a, e/a, os/as, es/as, /a, /s, /es',
   expansionRules: [[/(?<=\d)\.?(?:o|a|er)\b/g, 'º']],
@@ -51,6 +52,7 @@ export const SPANISH_RULES: LanguageRules = {
   hasGenderedArticles: true,
   cardinals: { 100: 'ciento' },
   ordinals: { 11: 'undécimo, undécima', 12: 'duodécimo, duodécima' },
+  multiples: 'doble, triple',
   units: {
     g: 'gramo',
     kg: 'kilo',

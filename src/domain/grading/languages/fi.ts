@@ -1,4 +1,5 @@
 import type { LanguageRules } from './languageRules';
+import { DOTTED_TIME_RULE } from './sharedRules';
 
 export const FINNISH_RULES: LanguageRules = {
   correctPhrase: 'Oikein',
@@ -13,7 +14,9 @@ export const FINNISH_RULES: LanguageRules = {
   courtesyWords: 'kiitos, ole hyvä',
   fillers: 'öö, ööh, ää, tota, niinku',
   clauseOpeners: 'minä, sinä, hän, se, mitä, missä, kuinka, että, koska, jos, mutta, ja, entä',
+  replyWords: 'kyllä, joo, ei',
   wordVariants: { mä: 'minä', sä: 'sinä', klo: 'kello' },
+  expansionRules: [DOTTED_TIME_RULE],
   negations: 'ei, en, et, emme, ette, eivät, älä, älkää, eikä, enkä, eikö, etkö, ettei, ilman, koskaan',
   negationPrefixes: 'epä',
   negationAffixes: 'ton, tön, ttom, ttöm, matta, mättä',

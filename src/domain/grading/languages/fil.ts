@@ -1,10 +1,9 @@
 import type { LanguageRules } from './languageRules';
 
 /** Matches the linker of a teen, which changes with the next letter: labing-isa, labindalawa, labimpito. */
-const TEEN_PREFIX_PATTERN = /\blabi(?:ng|n|m)[- ]?/g;
+const TEEN_PREFIX_PATTERN = /(?<=\b|\bika)labi(?:ng|n|m)[- ]?/g;
 /** Matches the linker that joins a number to what it counts: "dalawang araw". */
-const NUMBER_LINKER_PATTERN =
-  /(?<=isa|dalawa|tatlo|lima|pito|walo|pu|libo)ng\b(?! (?:daan|libo|milyon|bilyon|pu\b))|(?<=daan)g\b/g;
+const NUMBER_LINKER_PATTERN = /(?<=isa|dalawa|tatlo|lima|pito|walo|pu|libo)ng\b(?! pu(?:ng)?\b)|(?<=daan)g\b/g;
 
 export const FILIPINO_RULES: LanguageRules = {
   correctPhrase: 'Tama',
@@ -19,6 +18,7 @@ export const FILIPINO_RULES: LanguageRules = {
   courtesyWords: 'po, pakiusap, salamat',
   fillers: 'ah, ahm, eh, um, kuwan',
   clauseOpeners: 'ako, ikaw, siya, hindi, ano, saan, nasaan, kumusta, pero, dahil, kung, at',
+  replyWords: 'oo, opo, hindi',
   spellingRules: [
     [/[áàâ]/g, 'a'],
     [/[éèê]/g, 'e'],
@@ -31,6 +31,7 @@ export const FILIPINO_RULES: LanguageRules = {
     [/\bna ?raan/g, 'na daan'],
   ],
   expansionRules: [
+    [/\bika(?=apat|lima|anim|pito|walo|siyam|sampu|labing|dalawa)/g, 'ika '],
     [NUMBER_LINKER_PATTERN, ''],
     [/(?<=libo|daa)'t\b/g, ' at'],
   ],
@@ -41,7 +42,7 @@ export const FILIPINO_RULES: LanguageRules = {
   hasDecimalPoint: true,
   cardinals: {
     0: 'sero',
-    1: 'uno, una',
+    1: 'uno',
     2: 'dos',
     3: 'tres',
     4: 'kuwatro, kwatro',
@@ -60,7 +61,9 @@ export const FILIPINO_RULES: LanguageRules = {
     50: 'singkuwenta',
     100: 'daan, sandaan',
     1000: 'libo, sanlibo',
+    1000000: 'milyon',
   },
+  ordinals: { 1: 'una, unang', 2: 'ikalawa, pangalawa', 3: 'ikatlo, pangatlo' },
   units: {
     g: 'gramo',
     kg: 'kilo',

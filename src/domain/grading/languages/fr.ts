@@ -14,6 +14,7 @@ const PRONUNCIATION_RULES: ReplacementRule[] = [
   // Consonants whose sound depends on the next letter.
   [/'/g, ''],
   [/ph/g, 'f'],
+  [/mpt/g, 'nt'],
   [/ch/g, 'C'],
   [/ç|ss|s?c(?=[eéèêiîy])/g, 'S'],
   [/(?<=[aàâeéèêiîoôuûy])s(?=[aâeéèêiîoôuy])/g, 'Z'],
@@ -56,6 +57,7 @@ export const FRENCH_RULES: LanguageRules = {
   courtesyWords: "s'il vous plaît, s'il te plaît, merci",
   fillers: 'euh, heu, hum, bah, ben, ah, oh',
   clauseOpeners: 'je, j, tu, il, elle, on, nous, vous, c, ça, comment, où, que, qu, mais, parce, si, et',
+  replyWords: 'oui, non',
   placeholders: { qn: "quelqu'un", qqn: "quelqu'un", qc: 'quelque chose', qch: 'quelque chose', qqch: 'quelque chose' },
   genderEndings:
     'eur/euse, eux/euse, teur/trice, eur/rice, ier/ière, er/ère, if/ive, f/ve, x/se, en/enne, /e, /ne, /le, /te, /sse, /s',
@@ -79,6 +81,7 @@ export const FRENCH_RULES: LanguageRules = {
   hasGenderedArticles: true,
   cardinals: { 80: 'quatre-vingt' },
   ordinals: { 2: 'second' },
+  multiples: 'double, triple',
   units: {
     g: 'gramme',
     kg: 'kilo',

@@ -19,6 +19,7 @@ import { INDONESIAN_RULES } from './id';
 import { ITALIAN_RULES } from './it';
 import { JAPANESE_RULES } from './ja';
 import { KOREAN_RULES } from './ko';
+import type { LanguageRules } from './languageRules';
 import { MALAYALAM_RULES } from './ml';
 import { MALAY_RULES } from './ms';
 import { NORWEGIAN_RULES } from './nb';
@@ -36,7 +37,6 @@ import { TURKISH_RULES } from './tr';
 import { UKRAINIAN_RULES } from './uk';
 import { VIETNAMESE_RULES } from './vi';
 import { CHINESE_RULES } from './zh';
-import type { LanguageRules } from './languageRules';
 import type { LanguageCode } from '../../languages/languages';
 
 const RULES_BY_LANGUAGE: Record<LanguageCode, LanguageRules> = {

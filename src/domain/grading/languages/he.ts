@@ -18,6 +18,7 @@ export const HEBREW_RULES: LanguageRules = {
   courtesyWords: 'בבקשה, תודה',
   fillers: 'אה, אהה, אמ, אממ, המ',
   clauseOpeners: 'אני, אתה, את, הוא, היא, זה, לא, מה, איך, איפה, אבל, כי',
+  replyWords: 'כן, לא',
   genderEndings: '/ה, /ת, /ית',
   spellingRules: [
     [VOWEL_POINT_PATTERN, ''],
@@ -31,6 +32,7 @@ export const HEBREW_RULES: LanguageRules = {
   opposites: 'לפני/אחרי, יתר/תת, מעל/מתחת, פנימ/חיצונ, ימין/ימנ/שמאל',
   hasDecimalPoint: true,
   cardinals: { 12: 'שתיים עשרה' },
+  multiples: 'יים',
   units: {
     g: 'גרם',
     kg: 'קילו, ק״ג',
@@ -48,6 +50,7 @@ export const HEBREW_RULES: LanguageRules = {
     c: 'צלזיוס',
     '€': 'אירו, יורו',
     $: 'דולר',
+    '₪': 'שקל, ש״ח',
   },
   unitEndings: 'ים',
   metricPrefixes: { k: 'קילו', c: 'סנטי', m: 'מילי', μ: 'מיקרו' },

@@ -13,6 +13,7 @@ export const CROATIAN_RULES: LanguageRules = {
   courtesyWords: 'molim, molim te, molim vas, hvala',
   fillers: 'ee, eee, em, eh',
   clauseOpeners: 'ja, ti, vi, to, ne, kako, što, šta, gdje, gde, da, ali, a, jer, ako',
+  replyWords: 'da, ne',
   genderEndings: 'an/na, ar/ra, i/a, o/la, /a, /ica, /ka',
   wordVariants: { dr: 'doktor', sa: 's' },
   negations: 'ne, ni, niti, bez',

@@ -13,6 +13,7 @@ export const HUNGARIAN_RULES: LanguageRules = {
   courtesyWords: 'kérem, kérlek, légy szíves, köszönöm',
   fillers: 'öö, ööö, őő, izé',
   clauseOpeners: 'én, te, ez, hogy, hol, mi, mert, ha, de, és',
+  replyWords: 'igen, nem',
   placeholders: { vki: 'valaki', vmi: 'valami', vkit: 'valakit', vmit: 'valamit', vkinek: 'valakinek' },
   wordVariants: { dr: 'doktor', db: 'darab' },
   pronunciationRules: [[/ly/g, 'j']],

@@ -1,4 +1,5 @@
 import type { LanguageRules } from './languageRules';
+import { DOTTED_TIME_RULE } from './sharedRules';
 
 export const INDONESIAN_RULES: LanguageRules = {
   correctPhrase: 'Benar',
@@ -13,7 +14,13 @@ export const INDONESIAN_RULES: LanguageRules = {
   courtesyWords: 'tolong, silakan, sila, terima kasih',
   fillers: 'eh, em, emm, ee, anu',
   clauseOpeners: 'saya, aku, anda, kamu, awak, ini, itu, apa, siapa, di mana, tetapi, tapi, karena, kerana, kalau, dan',
-  expansionRules: [[/\bke-?(\d+)/g, '$1º']],
+  replyWords: 'ya, tidak',
+  expansionRules: [
+    [/\brp\.? ?(\d+(?:[.,]\d+)*)/g, '$1 rupiah'],
+    [/\brm ?(\d+(?:[.,]\d+)*)/g, '$1 ringgit'],
+    DOTTED_TIME_RULE,
+    [/\bke-?(\d+)/g, '$1º'],
+  ],
   wordVariants: { tak: 'tidak', nggak: 'tidak', gak: 'tidak' },
   negations: 'tidak, bukan, belum, jangan, tanpa, tiada, takkan',
   negationPrefixes: 'nir, tuna, ketidak',

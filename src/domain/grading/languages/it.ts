@@ -13,6 +13,7 @@ export const ITALIAN_RULES: LanguageRules = {
   courtesyWords: 'per favore, per piacere, grazie',
   fillers: 'eh, ehh, em, ah, mah, beh',
   clauseOpeners: 'io, tu, lei, mi, non, è, sono, ho, come, dove, dov, che, ma, perché, se, e',
+  replyWords: 'sì, no',
   placeholders: {
     qn: 'qualcuno',
     qcn: 'qualcuno',
@@ -23,6 +24,7 @@ export const ITALIAN_RULES: LanguageRules = {
   },
   genderEndings: 'o/a, e/a, i/e, tore/trice, e/essa',
   expansionRules: [
+    [/\bun'/g, 'una '],
     [/'/g, ' '],
     [/tré/g, 'tre'],
     [/centott/g, 'centoott'],
@@ -40,6 +42,7 @@ export const ITALIAN_RULES: LanguageRules = {
   articles:
     'il, lo, la, i, gli, le, l, un, uno, una, del, dello, della, dei, degli, delle, al, allo, alla, ai, agli, alle, dal, dallo, dalla, nel, nello, nella, nei, nelle, sul, sullo, sulla',
   hasGenderedArticles: true,
+  multiples: 'doppi, tripl',
   units: {
     g: 'grammo, grammi',
     kg: 'chilo, chili',

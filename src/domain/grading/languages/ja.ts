@@ -1,5 +1,5 @@
-import { convertToHiragana } from '../text/kana';
 import type { LanguageRules } from './languageRules';
+import { convertToHiragana } from '../text/kana';
 
 /** Matches the optional length mark at the end of a long loanword: コンピューター and コンピュータ. */
 const FINAL_LENGTH_MARK_PATTERN = /(?<=[ぁ-ゖー]{3}[たださざらなばぱゃぃり])ー$/g;
@@ -17,11 +17,16 @@ export const JAPANESE_RULES: LanguageRules = {
   courtesyWords: 'ください, 下さい, お願いします, おねがいします',
   fillers: 'えーっと, えーと, えっと, ええと, ええっと, えー, あのー, あのう, うーん, あー, んー',
   clauseOpeners: '私, わたし, これ, それ, そう',
+  replyWords: 'はい, いいえ',
   isUnspaced: true,
   convertScript: convertToHiragana,
   expansionRules: [[FINAL_LENGTH_MARK_PATTERN, '']],
   negationAffixes: 'ない, なく, なかっ, なけれ, ません, ず, いいえ, 不, 無, 非, 未',
-  opposites: '高/低, 上/下, 内/外, 前/後, 入/出/退, 左/右, 増/減, 開/閉, 大/小, 東/西, 南/北',
+  opposites: [
+    '高/低, 上/下, 内/外, 前/後, 入/出/退, 左/右, 増/減, 開/閉, 大/小, 東/西, 南/北',
+    'いち/に/さん/よん/ご/ろく/なな/しち/はち/きゅう/じゅう/ひゃく/せん/まん',
+    'ひと/ふた/ふつ/みっ/よっ/いつ/むっ/むい/なな/なの/やっ/よう/ここの/とお',
+  ].join(', '),
   hasDecimalPoint: true,
   cardinals: { 0: '零, ゼロ' },
   units: {

@@ -13,10 +13,11 @@ export const KOREAN_RULES: LanguageRules = {
   courtesyWords: '주세요, 감사합니다, 고맙습니다',
   fillers: '음, 어, 으음, 어어, 아, 저기',
   clauseOpeners: '저는, 나는, 제가, 하지만, 그리고',
+  replyWords: '네, 예, 아니요',
   negationAffixes: '안, 않, 못, 없, 아니, 아닙, 아닌, 마세요, 마십시오, 지마, 말고, 모르, 몰라, 불, 비, 무, 미, 부',
   opposites: '고/저, 상/하, 내/외, 전/후, 입/출/퇴, 왼/오른, 좌/우',
   hasDecimalPoint: true,
-  cardinals: { 0: '제로' },
+  cardinals: { 0: '제로', 1: '첫' },
   units: {
     g: '그램',
     kg: '킬로',

@@ -1,4 +1,4 @@
-/** Words or phrases, separated by a comma and a space. Letter case and optional marks do not matter. */
+/** Words or phrases, separated by a comma and a space. */
 export type TermList = string;
 
 export type ReplacementRule = readonly [pattern: RegExp, replacement: string];
@@ -19,6 +19,8 @@ export interface LanguageRules {
 
   /** Pronouns, question words and conjunctions. Next to a comma, they show that the text is a sentence. */
   clauseOpeners?: TermList;
+  /** "Yes" and "no". Capitalized before a comma, they begin a sentence. */
+  replyWords?: TermList;
   /** Dictionary abbreviations for an object, without the period, and their spoken forms. */
   placeholders?: Record<string, string>;
   /** Pairs of "ending/other ending", for "amigo/a". The first ending is empty if the other one is appended. */
@@ -63,6 +65,8 @@ export interface LanguageRules {
   ordinalEndings?: TermList;
   /** Words inside a number, besides the words for "&". */
   numberConnectors?: TermList;
+  /** Words and endings that state a count without a number word: "twice", or the dual. Matched anywhere in a word. */
+  multiples?: TermList;
   /** The names of each unit symbol; "c" is Celsius. Each also takes `unitEndings`, and g, l and m a metric prefix. */
   units?: Record<string, TermList>;
   unitEndings?: TermList;

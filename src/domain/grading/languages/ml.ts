@@ -11,7 +11,7 @@ const CHILLU_RULES: ReplacementRule[] = [
 
 /** Separates a number word from the tens or hundreds that its first vowel has fused with: ഇരുപത്തിയഞ്ച്, ഇരുപത്തഞ്ച്. */
 const NUMBER_SANDHI_RULES: ReplacementRule[] = [
-  [/(പത്ത|റ്റ)(?:ിയ)?ൊ(?=ന്ന്|[മന]്പത)/g, '$1ി ഒ'],
+  [/(?<=\S)(പത്ത|റ്റ)(?:ിയ)?ൊ(?=ന്ന്|[മന]്പത)/g, '$1ി ഒ'],
   [/(പത്ത|റ്റ)(?:ിയ)?(?=ഞ്ച്)/g, '$1ി അ'],
   [/(പത്ത|റ്റ)(?:ിയ)?ാ(?=റ്)/g, '$1ി ആ'],
   [/(പത്ത|റ്റ)(?:ിയ)?േ(?=ഴ്)/g, '$1ി ഏ'],
@@ -31,6 +31,7 @@ export const MALAYALAM_RULES: LanguageRules = {
   courtesyWords: 'ദയവായി, പ്ലീസ്, നന്ദി',
   fillers: 'ഉം, ങും, മ്മ്, ഹും',
   clauseOpeners: 'ഞാൻ, എനിക്ക്, നിങ്ങൾ, ഇത്, അത്, പക്ഷേ',
+  replyWords: 'അതെ, ഇല്ല, അല്ല',
   spellingRules: [...CHILLU_RULES, [/\u0d4c/g, '\u0d57']],
   expansionRules: NUMBER_SANDHI_RULES,
   negations: 'വേണ്ട, വയ്യ',

@@ -13,8 +13,10 @@ export const DUTCH_RULES: LanguageRules = {
   courtesyWords: 'alsjeblieft, alstublieft, graag, bedankt, dank je, dank u',
   fillers: 'eh, euh, euhm, um',
   clauseOpeners: 'ik, jij, je, u, hij, zij, we, wij, hoe, wat, waar, dat, omdat, als, maar, en',
+  replyWords: 'ja, nee',
   placeholders: { iem: 'iemand', iemd: 'iemand' },
   expansionRules: [
+    [/(?<=\d)\.(?=\d\d uur)/g, ':'],
     [/(?<!\w)'t\b/g, 'het'],
     [/(?<!\w)'n\b/g, 'een'],
     [/\b([mz])'n\b/g, '$1ijn'],
@@ -36,6 +38,7 @@ export const DUTCH_RULES: LanguageRules = {
   articles: 'de, het, een',
   hasGenderedArticles: true,
   cardinals: { 1.5: 'anderhalf, anderhalve' },
+  multiples: 'dubbel',
   units: {
     g: 'gram',
     kg: 'kilo',

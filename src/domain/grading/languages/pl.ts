@@ -13,6 +13,7 @@ export const POLISH_RULES: LanguageRules = {
   courtesyWords: 'proszę, poproszę, dziękuję',
   fillers: 'yy, yyy, ee, eee, em',
   clauseOpeners: 'ja, ty, to, nie, jestem, jak, co, gdzie, czy, że, ale, a, bo, jeśli',
+  replyWords: 'tak, nie',
   genderEndings: 'y/a, i/a, y/e, /a, /ka',
   wordVariants: { dr: 'doktor', ul: 'ulica', nr: 'numer' },
   pronunciationRules: [

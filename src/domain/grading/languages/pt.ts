@@ -13,9 +13,13 @@ export const PORTUGUESE_RULES: LanguageRules = {
   courtesyWords: 'por favor, obrigado, obrigada',
   fillers: 'hã, ahn, hum, eh, éh, ah',
   clauseOpeners: 'eu, tu, você, ele, ela, não, é, sou, estou, como, onde, que, mas, porque, se, e, tudo',
+  replyWords: 'sim, não',
   placeholders: { alg: 'alguém' },
   genderEndings: 'o/a, e/a, os/as, /a, /s',
-  expansionRules: [[/(?<=\d)\.?[oa]\b/g, 'º']],
+  expansionRules: [
+    [/r\$ ?(\d+(?:[.,]\d+)*)/g, '$1 reais'],
+    [/(?<=\d)\.?[oa]\b/g, 'º'],
+  ],
   wordVariants: { sr: 'senhor', sra: 'senhora', dr: 'doutor', dra: 'doutora', pra: 'para', tá: 'está', tô: 'estou' },
   pronunciationRules: [
     [/^h/, ''],
@@ -32,6 +36,7 @@ export const PORTUGUESE_RULES: LanguageRules = {
   articles: 'o, a, os, as, um, uma, uns, umas, do, da, dos, das, no, na, nos, nas, ao, à, aos, às, pelo, pela',
   hasGenderedArticles: true,
   cardinals: { 14: 'quatorze, catorze', 100: 'cento' },
+  multiples: 'dobro, dupl, tripl',
   units: {
     g: 'grama',
     kg: 'quilo',
@@ -45,6 +50,7 @@ export const PORTUGUESE_RULES: LanguageRules = {
     c: 'Celsius, centígrado',
     '€': 'euro',
     $: 'dólar, dólares',
+    brl: 'reais',
     '¢': 'centavo, cêntimo',
   },
   unitEndings: 's',
@@ -52,6 +58,7 @@ export const PORTUGUESE_RULES: LanguageRules = {
   symbols: {
     '&': 'e',
     '.': 'vírgula',
+    '12 h': 'meio-dia',
     '+': 'mais',
     '−': 'menos',
     '×': 'vezes',

@@ -13,12 +13,16 @@ export const ROMANIAN_RULES: LanguageRules = {
   courtesyWords: 'te rog, vă rog, mulțumesc',
   fillers: 'ă, ăă, ăăă, ăm, îî, păi',
   clauseOpeners: 'eu, tu, nu, sunt, este, am, ce, cum, unde, că, dar, dacă, și',
+  replyWords: 'da, nu',
   genderEndings: 'u/ă, /ă, /a',
   spellingRules: [
     [/ş/g, 'ș'],
     [/ţ/g, 'ț'],
   ],
-  expansionRules: [[/(?<=\d)-(?:lea|a)\b/g, 'º']],
+  expansionRules: [
+    [/(?<=\d|zeci|zeci și \S{1,6}|sut[ăe]|mi[ei]) de\b/g, ''],
+    [/(?<=\d)-(?:lea|a)\b/g, 'º'],
+  ],
   wordVariants: { dl: 'domnul', dna: 'doamna', dr: 'doctor', dvs: 'dumneavoastră' },
   pronunciationRules: [[/â/g, 'î']],
   negations: 'nu, n, niciodată, nimic, nimeni, niciun, nicio, nici, nicăieri, fără',
@@ -40,7 +44,6 @@ export const ROMANIAN_RULES: LanguageRules = {
     9: 'nouălea, noua',
     10: 'zecelea, zecea',
   },
-  numberConnectors: 'de',
   units: {
     g: 'gram, grame',
     l: 'litru, litri',

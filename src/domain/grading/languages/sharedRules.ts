@@ -59,3 +59,6 @@ export const CZECH_SLOVAK_DEVOICING_RULES: ReplacementRule[] = [
   [/z$/, 's'],
   [/ž$/, 'š'],
 ];
+
+/** For the languages that write a time of day as "8.30". */
+export const DOTTED_TIME_RULE: ReplacementRule = [/(?<=(?:^| )(?:0?[1-9]|[12]\d))\.(?=[0-5]\d\.?$)/, ':'];

@@ -13,6 +13,7 @@ export const ALBANIAN_RULES: LanguageRules = {
   courtesyWords: 'të lutem, ju lutem, faleminderit',
   fillers: 'ë, ëë, ëëë, ëm, eh',
   clauseOpeners: 'unë, ti, ju, nuk, jam, është, si, çfarë, ku, që, por, sepse, nëse, dhe',
+  replyWords: 'po, jo',
   genderEndings: '/e, /ja',
   negations: 'nuk, s, jo, mos, kurrë, asgjë, askush, asnjë, asnjëherë, as, pa',
   expansionRules: [[/\bs'/g, 'nuk ']],

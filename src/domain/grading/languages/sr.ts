@@ -1,12 +1,11 @@
 import { CROATIAN_RULES } from './hr';
 import type { LanguageRules } from './languageRules';
 
-const CYRILLIC_LETTER_PATTERN = /[а-џ]/g;
-const CYRILLIC_LETTERS = 'абвгдђежзијклљмнњопрстћуфхцчџш';
+const CYRILLIC_LETTERS = [...'абвгдђежзијклљмнњопрстћуфхцчџш'];
 const LATIN_LETTERS = 'a b v g d đ e ž z i j k l lj m n nj o p r s t ć u f h c č dž š'.split(' ');
 
 function convertToLatin(text: string): string {
-  return text.replace(CYRILLIC_LETTER_PATTERN, (letter) => LATIN_LETTERS[CYRILLIC_LETTERS.indexOf(letter)] ?? letter);
+  return CYRILLIC_LETTERS.reduce((result, letter, index) => result.split(letter).join(LATIN_LETTERS[index]), text);
 }
 
 export const SERBIAN_RULES: LanguageRules = {

@@ -1,4 +1,5 @@
 import type { LanguageRules } from './languageRules';
+import { DOTTED_TIME_RULE } from './sharedRules';
 
 export const SWEDISH_RULES: LanguageRules = {
   correctPhrase: 'Rätt',
@@ -13,8 +14,9 @@ export const SWEDISH_RULES: LanguageRules = {
   courtesyWords: 'tack, snälla',
   fillers: 'eh, öh, öhm, äh',
   clauseOpeners: 'jag, du, han, hon, vi, det, hur, vad, var, men, eftersom, och',
+  replyWords: 'ja, nej',
   placeholders: { ngn: 'någon', ngt: 'något' },
-  expansionRules: [[/(?<=\d):[ae]\b/g, 'º']],
+  expansionRules: [DOTTED_TIME_RULE, [/(?<=\d):[ae]\b/g, 'º']],
   wordVariants: {
     mej: 'mig',
     dej: 'dig',

@@ -13,6 +13,7 @@ export const THAI_RULES: LanguageRules = {
   courtesyWords: 'ครับ, ค่ะ, คะ, หน่อย, กรุณา, ขอบคุณ',
   fillers: 'เอ่อ, อืม, เอิ่ม',
   clauseOpeners: 'ฉัน, ผม, คุณ, แต่',
+  replyWords: 'ใช่, ไม่',
   isUnspaced: true,
   spellingRules: [[/เเ/g, 'แ']],
   pronunciationRules: [

@@ -13,6 +13,7 @@ export const TURKISH_RULES: LanguageRules = {
   courtesyWords: 'lütfen, teşekkürler, teşekkür ederim',
   fillers: 'ıı, ııı, ee, eee, hımm, şey',
   clauseOpeners: 'ben, sen, siz, bu, ne, nasıl, ama, çünkü, eğer, ve',
+  replyWords: 'evet, hayır',
   lowercaseRules: [
     [/I/g, 'ı'],
     [/İ/g, 'i'],
@@ -40,7 +41,7 @@ export const TURKISH_RULES: LanguageRules = {
     '° c': 'santigrat derece',
     '€': 'avro, euro',
     $: 'dolar',
-    tl: 'lira',
+    '₺': 'lira, TL',
   },
   metricPrefixes: { c: 'santi' },
   symbols: {

@@ -23,6 +23,7 @@ export const VIETNAMESE_RULES: LanguageRules = {
   courtesyWords: 'làm ơn, vui lòng, cảm ơn, ạ',
   fillers: 'ờ, ừm, ờm, à, ơ',
   clauseOpeners: 'tôi, bạn, anh, chị, em, không, nhưng, vì, nếu, và, còn',
+  replyWords: 'vâng, dạ, không',
   convertScript: moveToneMarks,
   pronunciationRules: [
     [/(?<=^[hklmst])y$/, 'i'],

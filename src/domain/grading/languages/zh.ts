@@ -1,6 +1,7 @@
-import { getSimplifiedByTraditionalCharacter } from '../lexicon/generatedTables';
 import type { LanguageRules, ReplacementRule } from './languageRules';
+import { getSimplifiedByTraditionalCharacter } from '../lexicon/generatedTables';
 
+const FRACTION_PATTERN = /([二三四五六七八九十]{1,3})分之([一二三四五六七八九十]{1,3})/g;
 const CHINESE_CHARACTER_PATTERN = /[一-鿿]/g;
 
 /** A final digit counts in the next lower scale: 一百五 is 150, whereas 105 is 一百零五. */
@@ -32,9 +33,10 @@ export const CHINESE_RULES: LanguageRules = {
   courtesyWords: '请, 谢谢, 吧',
   fillers: '嗯, 呃, 唔, 啊, 那个, 那個',
   clauseOpeners: '我, 你, 您, 他, 她, 这, 请, 但是',
+  replyWords: '是的, 对, 不',
   isUnspaced: true,
   convertScript: convertToSimplified,
-  expansionRules: OMITTED_SCALE_RULES,
+  expansionRules: [[FRACTION_PATTERN, '$2/$1'], ...OMITTED_SCALE_RULES],
   negationAffixes: '不, 没, 别, 无, 非, 未, 勿, 否, 莫',
   opposites: '高/低, 上/下, 内/外, 前/后, 入/进/出, 左/右, 增/减, 开/关, 大/小, 东/西, 南/北, 阴/阳',
   hasDecimalPoint: true,

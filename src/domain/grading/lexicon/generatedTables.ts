@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate each table at launch. */
 import type { LanguageCode } from '../../languages/languages';
 
 /** Rows of the form "value key key ...". */
@@ -49,4 +48,9 @@ export function loadNumberWords(languageCode: LanguageCode): { cardinals: TableE
   const tables: Record<LanguageCode, NumberWordTable> = require('../../../../assets/grading/numberWords.json');
   const { cardinals, ordinals } = tables[languageCode];
   return { cardinals: listRowEntries(cardinals), ordinals: listRowEntries(ordinals) };
+}
+
+export function loadMonthNames(languageCode: LanguageCode): string[] {
+  const namesByLanguage: Record<LanguageCode, string[]> = require('../../../../assets/grading/monthNames.json');
+  return namesByLanguage[languageCode];
 }

@@ -1,4 +1,4 @@
-import { getAmericanByBritishSpelling } from './generatedTables';
+import { getAmericanByBritishSpelling, loadMonthNames } from './generatedTables';
 import { createQuantityTerms, type QuantityTerms } from './quantityTerms';
 import { foldTerms } from './termIndex';
 import type { LanguageCode } from '../../languages/languages';
@@ -20,8 +20,9 @@ export interface Lexicon {
   clockTimeRules: ClockTimeRule[];
   /** Matches each free or bound negation in words that are joined by spaces. */
   negationPattern: RegExp;
-  /** Each pattern matches the members of one group of opposites. */
+  /** Each pattern matches the members of one group that exclude each other: opposites, or the months. */
   oppositePatterns: RegExp[];
+  multiplePattern: RegExp;
   articles: Set<string>;
 }
 
@@ -40,9 +41,17 @@ function createFillerPattern(rules: LanguageRules): RegExp {
 
 function createNegationPattern(rules: LanguageRules): RegExp {
   const words = createAlternation(foldTermLists([rules.negations], rules));
-  const prefixes = createAlternation(foldTermLists([rules.negationPrefixes, SHARED_NEGATION_PREFIXES], rules));
+  const prefixes = createAlternation(foldTermLists([rules.negationPrefixes], rules));
+  // A stem must follow, because "a", "in" and "de" are also words.
+  const sharedPrefixes = `${createAlternation(splitTerms(SHARED_NEGATION_PREFIXES))}+(?=\\S{4})`;
   const affixes = createAlternation(foldTermLists([rules.negationAffixes], rules));
-  return new RegExp(`(?<=^| )(?:${words}(?= |$)|${prefixes}+)|${affixes}`, 'g');
+  return new RegExp(`(?<=^| )(?:${words}(?= |$)|${prefixes}+|${sharedPrefixes})|${affixes}`, 'g');
+}
+
+function createOppositePatterns(languageCode: LanguageCode | null, rules: LanguageRules): RegExp[] {
+  const groups = foldTermLists([rules.opposites, SHARED_OPPOSITES], rules).map((group) => group.split('/'));
+  const monthNames = foldTerms(languageCode ? loadMonthNames(languageCode) : [], rules);
+  return [...groups, monthNames].map((terms) => new RegExp(createAlternation(terms), 'g'));
 }
 
 function createLexicon(languageCode: LanguageCode | null): Lexicon {
@@ -58,9 +67,8 @@ function createLexicon(languageCode: LanguageCode | null): Lexicon {
     quantityTerms,
     clockTimeRules: createClockTimeRules(rules, quantityTerms),
     negationPattern: createNegationPattern(rules),
-    oppositePatterns: foldTermLists([rules.opposites, SHARED_OPPOSITES], rules).map(
-      (group) => new RegExp(createAlternation(group.split('/')), 'g'),
-    ),
+    oppositePatterns: createOppositePatterns(languageCode, rules),
+    multiplePattern: new RegExp(createAlternation(foldTermLists([rules.multiples], rules)), 'g'),
     articles: new Set(foldTermLists([rules.articles], rules)),
   };
 }

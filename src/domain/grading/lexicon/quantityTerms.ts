@@ -14,6 +14,8 @@ export interface QuantityTerms {
   numberWords: Map<string, NumberWord>;
   /** The word that is used for counting. */
   cardinalsByValue: Map<number, string>;
+  /** The number words without the last letter, which inflection replaces. */
+  valuesByNumberStem: Map<string, number>;
   numberConnectors: Set<string>;
   symbolsByName: Map<string, string>;
   symbolsByAbbreviation: Map<string, string>;
@@ -21,6 +23,7 @@ export interface QuantityTerms {
 
 type Entry = [term: string, value: string];
 
+const MIN_STEM_LENGTH = 4;
 const METRIC_UNITS = ['g', 'l', 'm'];
 
 function listEntries(termListsByValue: Record<string, TermList> = {}, endings = ['']): Entry[] {
@@ -51,6 +54,12 @@ function indexCardinalsByValue(numberWords: Map<string, NumberWord>): Map<number
   return cardinalsByValue;
 }
 
+function indexNumberStems(numberWords: Map<string, NumberWord>): Map<string, number> {
+  return new Map(
+    [...numberWords].map(([word, { value }]) => [word.length > MIN_STEM_LENGTH ? word.slice(0, -1) : word, value]),
+  );
+}
+
 function listUnitEntries(rules: LanguageRules): Entry[] {
   const units = listEntries(rules.units, ['', ...splitTerms(rules.unitEndings)]);
   const prefixes = listEntries({ ...METRIC_PREFIXES, ...rules.metricPrefixes });
@@ -68,6 +77,7 @@ export function createQuantityTerms(languageCode: LanguageCode | null, rules: La
   return {
     numberWords,
     cardinalsByValue: indexCardinalsByValue(numberWords),
+    valuesByNumberStem: indexNumberStems(numberWords),
     numberConnectors: new Set(foldTerms(connectors, rules)),
     symbolsByName: indexTerms([...listUnitEntries(rules), ...listEntries(rules.symbols)], rules),
     symbolsByAbbreviation: new Map(listEntries(SYMBOL_ABBREVIATIONS)),

@@ -1,12 +1,12 @@
 import { hasOtherNumberForm } from './isExactMatch';
-import { hasReplacement, isSameSequence } from './listDifferences';
+import { hasReplacement, isSameSequence, listDifferences } from './listDifferences';
 import { isSimilarText } from './similarity';
 import type { Lexicon } from '../lexicon/getLexicon';
-import { listLeadingNumberWords } from '../quantities/readNumber';
+import { listBoundNumbers } from '../quantities/listBoundNumbers';
 import { isNumberToken } from '../quantities/readTokens';
 import type { NormalizedText } from '../text/normalizeText';
 
-const NUMBER_SIGN_OR_UNIT_PATTERN = /[\d+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩¢#♯♭]|^(?:[kdcmμ][glm]|h|min)$/;
+const NUMBER_SIGN_OR_UNIT_PATTERN = /[\d+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢#♯♭]|^(?:[kdcmμ][glm]|h|min)$/;
 const SINGLE_LETTER_PATTERN = /^[a-zα-ωа-я]$/;
 
 function listQuantityValues({ values }: NormalizedText): string[] {
@@ -22,34 +22,37 @@ function hasOtherOrdinal(expected: NormalizedText, response: NormalizedText): bo
   return !isAmbiguous && countOrdinals(expected) !== countOrdinals(response);
 }
 
-/** Lists what each number counts. This covers the units that no table has: days, drops, millimoles. */
-function listCountedWords({ tokens }: NormalizedText, { articles }: Lexicon): string[] {
-  return tokens.flatMap((token, index) =>
-    isNumberToken(token) && !articles.has(token.spelling ?? '') ? (tokens[index + 1]?.value ?? '') : [],
-  );
+/**
+ * Lists the word after each number, or null if the number is an article. This covers the units that no table has:
+ * days, drops, megabytes.
+ */
+function listCountedWords({ tokens }: NormalizedText, { articles }: Lexicon): (string | null)[] {
+  return tokens.flatMap((token, index) => {
+    if (!isNumberToken(token)) return [];
+    return articles.has(token.spelling ?? '') ? null : (tokens[index + 1]?.value ?? '');
+  });
 }
 
 function hasOtherCountedWord(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
-  const expectedWords = listCountedWords(expected, lexicon);
   const responseWords = listCountedWords(response, lexicon);
-  const hasNoCounterpart = (word: string, { tokens }: NormalizedText) =>
-    word !== '' && !tokens.some((token) => isSimilarText(word, token.value));
-  if (expectedWords.length !== responseWords.length) {
-    return (
-      expectedWords.some((word) => hasNoCounterpart(word, response)) ||
-      responseWords.some((word) => hasNoCounterpart(word, expected))
-    );
-  }
-  return expectedWords.some(
-    (word, index) => word !== responseWords[index] && !isSimilarText(word, responseWords[index] ?? ''),
-  );
+  return listCountedWords(expected, lexicon).some((word, index) => {
+    const responseWord = responseWords[index] ?? null;
+    return word !== null && responseWord !== null && word !== responseWord && !isSimilarText(word, responseWord);
+  });
 }
 
-/** Lists the numbers that begin a longer word, as in "Dreibettzimmer" or an inflected form that no table has. */
-function listBoundNumbers({ tokens }: NormalizedText, { quantityTerms }: Lexicon): string[] {
-  return tokens
-    .filter((token) => token.kind === 'word')
-    .flatMap((token) => listLeadingNumberWords(token.value, quantityTerms).slice(0, 1));
+function hasOtherBoundNumber(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
+  const listPlainWords = ({ tokens }: NormalizedText) =>
+    tokens.filter((token) => token.kind === 'word').map((token) => token.value);
+  const listNumbers = (words: string[]) => words.flatMap((word) => listBoundNumbers(word, lexicon.quantityTerms));
+  const listMultiples = (words: string[]) => words.join(' ').match(lexicon.multiplePattern) ?? [];
+  const { missing, added } = listDifferences(listPlainWords(expected), listPlainWords(response));
+  const missingNumbers = listNumbers(missing);
+  const addedNumbers = listNumbers(added);
+  return (
+    (missingNumbers.length > 0 && addedNumbers.length > 0 && !isSameSequence(missingNumbers, addedNumbers)) ||
+    !isSameSequence(listMultiples(missing), listMultiples(added))
+  );
 }
 
 /** A single letter names a kind, as a number does: "hepatitis A" is neither "hepatitis C" nor "hepatitis". */
@@ -68,7 +71,7 @@ export function hasOtherQuantity(expected: NormalizedText, response: NormalizedT
     hasOtherNumberForm(expected, response) ||
     hasOtherOrdinal(expected, response) ||
     hasOtherCountedWord(expected, response, lexicon) ||
-    hasReplacement(listBoundNumbers(expected, lexicon), listBoundNumbers(response, lexicon)) ||
+    hasOtherBoundNumber(expected, response, lexicon) ||
     hasOtherLetter(expected, response)
   );
 }

@@ -1,4 +1,5 @@
 import { hasSameReading } from './hasSameReading';
+import { hasReplacement } from './listDifferences';
 import { getPinyinByCharacter, getPronunciationsByEnglishWord } from '../lexicon/generatedTables';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { isNumberToken } from '../quantities/readTokens';
@@ -43,12 +44,13 @@ function createPronunciationKey(words: string[], { languageCode, rules }: Lexico
   return createKey(words.map((word) => applyRules(word, rules.pronunciationRules)));
 }
 
+function listNumbers({ tokens }: NormalizedText): string[] {
+  return tokens.filter(isNumberToken).map((token) => token.value);
+}
+
 /** Two different numbers never count as homophones, whatever reading the tables allow. */
 function hasOtherNumbers(expected: NormalizedText, response: NormalizedText): boolean {
-  const [expectedNumbers, responseNumbers] = [expected, response].map(({ tokens }) =>
-    tokens.filter(isNumberToken).map((token) => token.value),
-  );
-  return expectedNumbers?.length === responseNumbers?.length && expectedNumbers?.join() !== responseNumbers?.join();
+  return hasReplacement(listNumbers(expected), listNumbers(response));
 }
 
 /** Returns true if the texts sound the same, so that no recognizer could tell them apart. */

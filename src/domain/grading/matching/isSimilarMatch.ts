@@ -69,6 +69,10 @@ const MEANING_CHECKS = [
   hasOtherMark,
 ];
 
+function hasOtherMeaning(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
+  return MEANING_CHECKS.some((hasDifference) => hasDifference(expected, response, lexicon));
+}
+
 function hasSimilarWords(expected: NormalizedText, response: NormalizedText): boolean {
   const listSpellings = ({ tokens }: NormalizedText) => tokens.flatMap((token) => token.spelling ?? []);
   if (isSimilarText(joinWords(expected.words), joinWords(response.words))) return true;
@@ -79,10 +83,18 @@ function hasSimilarWords(expected: NormalizedText, response: NormalizedText): bo
   );
 }
 
-/** Returns true if `response` has a similarity of 0.8 or more, and no check finds that it means something else. */
-export function isSimilarMatch(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
+function differsOnlyInArticle(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
+  const removeArticles = ({ words }: NormalizedText) => words.filter((word) => !lexicon.articles.has(word));
   return (
-    hasSimilarWords(expected, response) &&
-    !MEANING_CHECKS.some((hasOtherMeaning) => hasOtherMeaning(expected, response, lexicon))
+    isSameSequence(removeArticles(expected), removeArticles(response)) && hasOtherMeaning(expected, response, lexicon)
+  );
+}
+
+/** Returns true if `response` has a similarity of 0.8 or more to one of `forms`, and means nothing else. */
+export function isSimilarMatch(forms: NormalizedText[], response: NormalizedText, lexicon: Lexicon): boolean {
+  return (
+    forms.some((form) => hasSimilarWords(form, response) && !hasOtherMeaning(form, response, lexicon)) &&
+    // "die Patient" is similar to "die Patientin", but it is "der Patient" with the wrong article.
+    !forms.some((form) => differsOnlyInArticle(form, response, lexicon))
   );
 }

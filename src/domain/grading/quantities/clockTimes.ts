@@ -11,7 +11,7 @@ export interface ClockTimeRule {
 }
 
 const PLACEHOLDER_PATTERN = /(\{-?[hm]\}|:)/;
-const HOUR_PATTERN = /^(?:[01]?\d|2[0-4])$/;
+const HOUR_PATTERN = /^(?:[01]?\d|2[0-4])º?$/;
 const MINUTE_PATTERN = /^[0-5]?\d$/;
 const DIGIT_PATTERN = /\d/;
 const MINUTES_PER_HOUR = 60;
@@ -41,7 +41,7 @@ function matchesTemplate(values: string[], startIndex: number, template: string[
 }
 
 function formatClockTime(values: string[], { template, offsetMinutes }: ClockTimeRule): string {
-  const readPlaceholder = (placeholder: string) => Number(values[template.indexOf(placeholder)] ?? 0);
+  const readPlaceholder = (placeholder: string) => parseInt(values[template.indexOf(placeholder)] ?? '0', 10);
   const hour = readPlaceholder('{h}');
   let minutes = hour * MINUTES_PER_HOUR + readPlaceholder('{m}') - readPlaceholder('{-m}') + offsetMinutes;
   // "A quarter to one" is 12:45.
@@ -49,7 +49,7 @@ function formatClockTime(values: string[], { template, offsetMinutes }: ClockTim
   return `${Math.floor(minutes / MINUTES_PER_HOUR)} : ${minutes % MINUTES_PER_HOUR}`;
 }
 
-/** Writes each time of day in `tokenText`, which holds token values joined by spaces, as "hour : minute". */
+/** Writes each time of day in `tokenText` as "hour : minute". */
 export function convertClockTimes(tokenText: string, rules: ClockTimeRule[]): string {
   if (!DIGIT_PATTERN.test(tokenText)) return tokenText;
   const values = tokenText.split(' ');

@@ -1,38 +1,59 @@
 import type { ReplacementRule } from '../languages/languageRules';
 import { applyRules } from '../text/foldText';
 
-/** A fraction that ends in 000 includes a scale word: "one point five million" is not 1.5000000. */
-const SPOKEN_DECIMAL_PATTERN = /\d \.(?: \d+\b(?<!000)(?! \/))+/g;
+/** Matches the denominator that Russian adds to a decimal: "two whole five tenths". */
+const DECIMAL_DENOMINATOR_PATTERN = /(?<= \. \d) 10º|(?<= \. \d\d) 100º/g;
+/** Matches "one point five million", whose last two words were read as one number. */
+const SCALED_DECIMAL_PATTERN = /(\d+) \. ([1-9])(0{3}|0{6}|0{9})\b/g;
+const SPOKEN_DECIMAL_PATTERN = /\d \.(?: \d+\b(?<!000)(?!º| \/))+/g;
+const ORDINAL_DENOMINATOR_PATTERN = /(?<=\d )([3-9]|\d\d+)º/g;
 const MIXED_HALF_PATTERN = /(?<![\d.])(\d+) (?:& (?:1 )?\/2|(?:& )?1 \/ ?2)\b/g;
 const BARE_FRACTION_PATTERN = /(?<!\d )\/\d/g;
 const RANGE_PATTERN = /(?<=\d )~(?= \d)/g;
-const UNIT_BEFORE_NUMBER_PATTERN = /(?<!\d )([$€£¥₹₩%]) ([\d.]+)/g;
+const UNIT_BEFORE_NUMBER_PATTERN = /(?<!\d )([$€£¥₹₩₺₪%]) ([\d.]+)/g;
 const MONEY_WITH_CENTS_PATTERN = /(?<![\d.])(\d+) ([$€£]) (?:& )?(\d\d?)(?: ¢|$)/g;
+const FULL_HOUR_IN_PHRASE_PATTERN = /(?<= \d+) : 00\b| : 00(?= )/g;
 const LEADING_ZERO_PATTERN = /(?<![\d.])0(?=\d\b)/g;
-const TRAILING_ZEROS_PATTERN = /(?<=\d)\.0+\b|(?<=\.\d*[1-9])0+\b/g;
+const TRAILING_ZEROS_PATTERN = /(?<=\d)\.0+\b|0(?<=\.\d*[1-9]0)0*\b/g;
+const ORDINAL_MARK_PATTERN = /º/g;
 const DIGIT_PATTERN = /\d/;
+const DIGIT_SEQUENCE_OR_YEAR_PATTERN = /\b\d(?: \d\b){2,}|\b(?:1[3-9]|20) [1-9]\d\b/g;
 
 const PHRASE_RULES: ReplacementRule[] = [
+  [ORDINAL_DENOMINATOR_PATTERN, '/$1'],
   [MIXED_HALF_PATTERN, '$1.5'],
   [BARE_FRACTION_PATTERN, '1 $&'],
   [RANGE_PATTERN, '−'],
   [UNIT_BEFORE_NUMBER_PATTERN, '$2 $1'],
 ];
 
+const DIGIT_RULES: ReplacementRule[] = [
+  [FULL_HOUR_IN_PHRASE_PATTERN, ''],
+  [LEADING_ZERO_PATTERN, ''],
+  [TRAILING_ZEROS_PATTERN, ''],
+  [ORDINAL_MARK_PATTERN, ''],
+];
+
+function formatScaledDecimal(_: string, wholePart: string, tenths: string, scaleZeros: string): string {
+  return String(Number(`${wholePart}.${tenths}e${scaleZeros.length}`));
+}
+
 function formatMoney(_: string, wholeAmount: string, currency: string, cents: string): string {
   return `${wholeAmount}.${cents.padStart(2, '0')} ${currency}`;
 }
 
-/**
- * Gives each quantity of several tokens one form: "2 . 5", "2 & /2" and "2.50" all become "2.5".
- * `tokenText` holds token values joined by spaces.
- */
+/** Gives each quantity in `tokenText` one form: "2 . 5", "2 & /2" and "2.50" all become "2.5". */
 export function formatQuantities(tokenText: string): string[] {
   if (!DIGIT_PATTERN.test(tokenText)) return tokenText.split(' ');
-  const decimalText = tokenText.replace(SPOKEN_DECIMAL_PATTERN, (decimal) => decimal.replaceAll(' ', ''));
-  return applyRules(decimalText, PHRASE_RULES)
-    .replace(MONEY_WITH_CENTS_PATTERN, formatMoney)
-    .replace(LEADING_ZERO_PATTERN, '')
-    .replace(TRAILING_ZEROS_PATTERN, '')
-    .split(' ');
+  const decimalText = tokenText
+    .replace(DECIMAL_DENOMINATOR_PATTERN, '')
+    .replace(SCALED_DECIMAL_PATTERN, formatScaledDecimal)
+    .replace(SPOKEN_DECIMAL_PATTERN, (decimal) => decimal.replaceAll(' ', ''));
+  const phraseText = applyRules(decimalText, PHRASE_RULES).replace(MONEY_WITH_CENTS_PATTERN, formatMoney);
+  return applyRules(phraseText, DIGIT_RULES).split(' ');
+}
+
+/** Reads "one one two" in `tokenText` as 112, and "nineteen eighty-four" as 1984. */
+export function joinDigitSequences(tokenText: string): string {
+  return tokenText.replace(DIGIT_SEQUENCE_OR_YEAR_PATTERN, (digits) => digits.replaceAll(' ', ''));
 }

@@ -64,7 +64,7 @@ export function readNumber(words: string[], startIndex: number, terms: QuantityT
 }
 
 /** Lists the number words that `word` begins with, longest first. */
-export function listLeadingNumberWords(word: string, terms: QuantityTerms): string[] {
+function listLeadingNumberWords(word: string, terms: QuantityTerms): string[] {
   const numberWords = [];
   for (let length = Math.min(word.length, MAX_NUMBER_WORD_LENGTH); length > 0; length -= 1) {
     const prefix = word.slice(0, length);

@@ -54,6 +54,7 @@ export function readTokens(words: string[], terms: QuantityTerms): Token[] {
   return tokens;
 }
 
+/** Returns the token text: the values joined by spaces, with "º" after each ordinal. */
 export function joinTokenValues(tokens: Token[]): string {
-  return tokens.map((token) => token.value).join(' ');
+  return tokens.map(({ kind, value }) => (kind === 'ordinal' ? `${value}º` : value)).join(' ');
 }

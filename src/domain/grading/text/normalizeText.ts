@@ -3,7 +3,7 @@ import { convertRomanNumerals, markNotation } from './notation';
 import { createKey, splitWords } from './splitWords';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { convertClockTimes } from '../quantities/clockTimes';
-import { formatQuantities } from '../quantities/formatQuantities';
+import { formatQuantities, joinDigitSequences } from '../quantities/formatQuantities';
 import { joinTokenValues, readTokens, type Token } from '../quantities/readTokens';
 
 export interface NormalizedText {
@@ -17,10 +17,11 @@ export interface NormalizedText {
   values: string[];
   /** Equal for texts that differ only in case, punctuation, spacing or optional marks. Empty only for blank text. */
   writtenKey: string;
-  /** The keys of `values`, as they are and read as a time of day. */
+  /** The keys of `values`, as they are, read as a time of day, and read as a sequence of digits. */
   valueKeys: string[];
 }
 
+const DIGIT_PATTERN = /\d/;
 const SILENT_SLASH_PATTERN = /(?<=[^\d\s]{2} ?)\/(?= ?[^\d\s]{2})/g;
 
 function expandWords(text: string, { rules, findStandardWord }: Lexicon): string[] {
@@ -39,7 +40,10 @@ export function normalizeText(text: string, lexicon: Lexicon): NormalizedText {
   const tokens = readTokens(words, lexicon.quantityTerms);
   const tokenText = joinTokenValues(tokens);
   const values = formatQuantities(tokenText);
-  const clockValues = formatQuantities(convertClockTimes(tokenText, lexicon.clockTimeRules));
+  const otherReadings = [
+    convertClockTimes(tokenText, lexicon.clockTimeRules),
+    DIGIT_PATTERN.test(foldedText) ? tokenText : joinDigitSequences(tokenText),
+  ].filter((reading) => reading !== tokenText);
   return {
     text,
     writtenWords,
@@ -48,6 +52,6 @@ export function normalizeText(text: string, lexicon: Lexicon): NormalizedText {
     values,
     // Text without a word, such as "?" or an emoji, is its own key.
     writtenKey: createKey(writtenWords) || foldedText.trim() || text.trim(),
-    valueKeys: [createKey(values), createKey(clockValues)].filter((key) => key !== ''),
+    valueKeys: [values, ...otherReadings.map(formatQuantities)].map(createKey).filter((key) => key !== ''),
   };
 }

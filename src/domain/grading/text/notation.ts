@@ -7,6 +7,7 @@ const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
 const DEGREE_LOOKALIKE_PATTERN = /[º˚](?= ?[CF]\b)/g;
 const TRAILING_MINUS_PATTERN = /(?<=\b[A-Z0][A-Za-z]?)-\s*$/g;
 const SUBTRACTION_PATTERN = /(?<=\d ?|\) ?|(?:^|[\d\s(=+])[A-Za-z] ?)-(?= ?(?:\(|[A-Za-z](?:$|[\s)=+])))/g;
+const NEGATED_VARIABLE_PATTERN = /(?<=^|[=(] ?)-(?=[bxyz]\b)/g;
 const MINUS_OR_RANGE_PATTERN = /(?<![A-Za-zÀ-ת])-(?= ?[$€£.,]?\d)|(?<=\d ?)[~〜～](?= ?\d)/g;
 const MULTIPLICATION_PATTERN = /(?<=\d ?)x(?= |\d|$)|(?<=[\d)] ?|\b[A-Za-z] ?)[*·](?= ?[\w(])| \* /g;
 
@@ -17,6 +18,7 @@ const NOTATION_RULES: ReplacementRule[] = [
   [DEGREE_LOOKALIKE_PATTERN, '°'],
   [TRAILING_MINUS_PATTERN, '−'],
   [SUBTRACTION_PATTERN, '−'],
+  [NEGATED_VARIABLE_PATTERN, '−'],
   [MINUS_OR_RANGE_PATTERN, '−'],
   [MULTIPLICATION_PATTERN, '×'],
 ];

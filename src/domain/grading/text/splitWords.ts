@@ -7,7 +7,7 @@ const BARE_DECIMAL_PATTERN = /(?<=^|[\s−])[.,]\d/g;
 const DIVISION_PATTERN = /[⁄∕÷]/g;
 const NUMBER_SOURCE = '\\d+(?:[.,]\\d+)*[º.]?';
 const WORD_SOURCE = "[\\p{L}\\p{M}]+(?:'[\\p{L}\\p{M}]+)*";
-const SYMBOL_SOURCE = '[+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩¢&#♯♭]|(?<=\\d):(?=\\d)';
+const SYMBOL_SOURCE = '[+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢&#♯♭]|(?<=\\d):(?=\\d)';
 const TOKEN_PATTERN = new RegExp(`${NUMBER_SOURCE}|${WORD_SOURCE}|${SYMBOL_SOURCE}`, 'gu');
 
 const SEPARATED_DIGITS_PATTERN = /^(\d+[.,][\d.,]*\d)[º.]?$/;

@@ -1,0 +1,27 @@
+import { gradeResponse } from './gradeResponse';
+import { getCommandPhrase } from './voiceCommands';
+import { LANGUAGE_CODES } from '../languages/languages';
+
+describe.each(['SKIP', 'REPEAT', 'PAUSE', 'STOP', 'DONT_KNOW', 'REGRADE'])('%s', (command) => {
+  test.each(LANGUAGE_CODES)('the hint in %s is recognized as the command', (language) => {
+    const transcripts = [getCommandPhrase(command, language)];
+
+    const result = gradeResponse({
+      expectedAnswers: ['xyz'],
+      otherAnswers: [],
+      transcripts,
+      language,
+      isTranslation: true,
+    });
+
+    expect(result).toBe(command);
+  });
+});
+
+test('the hint is in the given language', () => {
+  expect(getCommandPhrase('REGRADE', 'de-AT')).toBe('ich hatte recht');
+});
+
+test('the hint for an unsupported language is English', () => {
+  expect(getCommandPhrase('DONT_KNOW', 'sw-KE')).toBe("I don't know");
+});
