@@ -1,7 +1,8 @@
 import { convertHtmlToText } from './anki/html';
 import type { CellFormat } from './importTable';
 
-const SOUND_TAG_PATTERN = /\[sound:[^\]]{1,500}\]|\[\/?anki:tts[^\]]{0,500}\]/g;
+/** The file name may contain one pair of brackets. */
+const SOUND_TAG_PATTERN = /\[sound:[^[\]]*(?:\[[^[\]]*\][^[\]]*)?\]|\[\/?anki:tts[^[\]]*\]/g;
 const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
 /** Returns the text that a cell shows. A missing cell is empty. */

@@ -1,6 +1,6 @@
+import { extractCellText } from './cellText';
 import type { LanguageCode } from '../languages/languages';
 import { MAX_LIST_NAME_LENGTH } from '../lists/list';
-import { extractCellText } from './cellText';
 import { profileColumns, type ColumnProfile } from './columns/profileColumns';
 import { suggestLanguage } from './columns/suggestLanguage';
 import { suggestMapping } from './columns/suggestMapping';
@@ -79,7 +79,8 @@ function describeColumn(
 
 function suggestName(listName: string | undefined, fileName: string | null): string | null {
   const name = listName?.trim() || fileName?.replace(FILE_EXTENSION_PATTERN, '').replaceAll('_', ' ').trim();
-  return name?.slice(0, MAX_LIST_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '').trim() || null;
+  if (!name || name.length <= MAX_LIST_NAME_LENGTH) return name || null;
+  return name.slice(0, MAX_LIST_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '').trim();
 }
 
 /** Returns what importing `source` would give. Each option that `overrides` omits is suggested. */

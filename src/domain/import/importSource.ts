@@ -1,9 +1,9 @@
-import type { DeserializeDatabase, IncomingFile } from '../files/fileService';
-import { findFileSizeError } from '../files/fileSizeLimit';
-import { parseShareFile, type ShareFile } from '../share/shareFile';
 import { createTooManyRowsError, MAX_ROW_COUNT, MAX_TEXT_BYTES, type ImportError } from './importError';
 import type { ImportTable } from './importTable';
 import { readArchive } from './readArchive';
+import type { DeserializeDatabase, IncomingFile } from '../files/fileService';
+import { findFileSizeError } from '../files/fileSizeLimit';
+import { parseShareFile, type ShareFile } from '../share/shareFile';
 import { readTextTable } from './text/readTextTable';
 
 // Each character of a signature stands for one byte.
@@ -12,10 +12,12 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 const LEGACY_EXCEL_SIGNATURE = '\xd0\xcf\x11\xe0';
 const UNSUPPORTED_SIGNATURES = ['%PDF-', '\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'SQLite format 3\0'];
 
+const FORMAT_SEARCH_LENGTH = 1000;
+
 const NON_LF_LINE_END_PATTERN = /\r\n?/g;
-const BYTE_ORDER_MARK = '\ufeff';
 const CODE_FENCE_LINE_PATTERN = /^```\w*$/gm;
 const JSON_START_PATTERN = /^\s*(?:\[\s*)?\{\s*(?:"|\}\s*$|$)/;
+const SHARE_FORMAT_FIELD_PATTERN = /"format": ?"pairs-share"/;
 const DOCUMENT_START_PATTERN = /^\s*(?:<\?xml |<!doctype html>\s*<|\{\\rtf)/i;
 
 /** Input that has been read, from which `buildImportPreview` makes a preview for any options. */
@@ -63,8 +65,8 @@ export function readShareFileSource(
 }
 
 function normalizeText(rawText: string): string {
-  // Pasted text keeps a leading byte order mark, and joined files have further ones.
-  const text = rawText.replace(NON_LF_LINE_END_PATTERN, '\n').replaceAll(BYTE_ORDER_MARK, '');
+  // Each of several concatenated files starts with its own byte order mark.
+  const text = rawText.replace(NON_LF_LINE_END_PATTERN, '\n').replaceAll('\n\ufeff', '\n');
   return text.trimStart().startsWith('```') ? text.replace(CODE_FENCE_LINE_PATTERN, '') : text;
 }
 
@@ -73,7 +75,9 @@ function readText(rawText: string, fileName: string | null): ReadSourceResult {
   if (rawText.includes('\0')) return { kind: 'unsupported-encoding' };
   const text = normalizeText(rawText);
   if (DOCUMENT_START_PATTERN.test(text) || text.startsWith(BACKUP_SIGNATURE)) return { kind: 'unsupported-format' };
-  if (!JSON_START_PATTERN.test(text)) return createSource(readTextTable(text, {}), text, fileName);
+  // A share file with a damaged start must not be read as comma-separated text.
+  const isJson = JSON_START_PATTERN.test(text) || SHARE_FORMAT_FIELD_PATTERN.test(text.slice(0, FORMAT_SEARCH_LENGTH));
+  if (!isJson) return createSource(readTextTable(text, {}), text, fileName);
 
   const result = parseShareFile(text);
   if (result.kind === 'share-file') return readShareFileSource(result.shareFile, fileName);

@@ -5,9 +5,6 @@ import { containsCloze, expandCloze, isImageOcclusion } from './anki/cloze';
 import { extractCellText } from './cellText';
 import type { CellFormat, ColumnMapping, TableRow } from './importTable';
 
-/** Far more than two valid sides and their markup. It bounds the expansion, whose cost is quadratic. */
-const MAX_CLOZE_LENGTH = 1500;
-
 export type SkipReason = 'empty-a' | 'empty-b' | 'too-long-a' | 'too-long-b' | 'image-occlusion';
 
 export interface MappedRows {
@@ -35,10 +32,9 @@ function extractCandidates(
     [a, b].find(containsCloze) ?? (a && b ? '' : extractCellText(cells.find(containsCloze), cellFormat));
   if (!containsCloze(clozeText)) return [{ a, b, note }];
   if (isImageOcclusion(clozeText)) return 'image-occlusion';
-  if (clozeText.length > MAX_CLOZE_LENGTH) return 'too-long-a';
   // The other field of a cloze note is extra text, not the answer.
   const extraText = [a, b, note].find((text) => text !== '' && !containsCloze(text)) ?? '';
-  return expandCloze(clozeText).map((sides) => ({ ...sides, note: extraText }));
+  return expandCloze(clozeText)?.map((sides) => ({ ...sides, note: extraText })) ?? 'too-long-a';
 }
 
 function getSkipReason(issue: v.InferIssue<typeof pairDraftSchema>): SkipReason {

@@ -1,8 +1,12 @@
 const GAP = '___';
+const HINT_SEPARATOR = '::';
+
+// Both limits exceed what fits in a side. They bound the expansion, whose cost is their product.
+const MAX_TEXT_LENGTH = 1500;
+const MAX_NUMBER_COUNT = 50;
 
 const DELETION_START_PATTERN = /\{\{c\d[\d,]*::/;
-/** The start of a deletion with its numbers, or the end of one with its hint. */
-const DELETION_MARKER_PATTERN = /\{\{c(\d[\d,]*)::|(?:::((?:(?!\{\{c\d).)*?))?\}\}/g;
+const DELETION_START_OR_END_PATTERN = /\{\{c(\d[\d,]*)::|\}\}/g;
 
 interface Deletion {
   /** "{{c1,2::…}}" belongs to two cards. */
@@ -25,22 +29,23 @@ function parseCloze(text: string): { nodes: ClozeNode[]; deletions: Deletion[] }
   const deletions: Deletion[] = [];
   const openDeletions: Deletion[] = [];
   let textIndex = 0;
-  for (const match of text.matchAll(DELETION_MARKER_PATTERN)) {
-    const [marker, numbers, hint] = match;
+  for (const match of text.matchAll(DELETION_START_OR_END_PATTERN)) {
+    const [marker, numbers] = match;
     const parent = openDeletions.at(-1);
-    const siblings = parent?.content ?? nodes;
-    siblings.push(text.slice(textIndex, match.index));
+    const precedingText = text.slice(textIndex, match.index);
     textIndex = match.index + marker.length;
     if (numbers) {
       const deletion: Deletion = { numbers: numbers.split(',').map(Number), content: [] };
-      siblings.push(deletion);
+      (parent?.content ?? nodes).push(precedingText, deletion);
       deletions.push(deletion);
       openDeletions.push(deletion);
     } else if (parent) {
-      parent.hint = hint;
+      const [content = '', ...hintParts] = precedingText.split(HINT_SEPARATOR);
+      parent.content.push(content);
+      parent.hint = hintParts.join(HINT_SEPARATOR);
       openDeletions.pop();
     } else {
-      nodes.push(marker);
+      nodes.push(precedingText, marker);
     }
   }
   nodes.push(text.slice(textIndex));
@@ -56,10 +61,12 @@ function renderNodes(nodes: ClozeNode[], hiddenDeletions: Deletion[]): string {
   return parts.join('');
 }
 
-/** Returns one pair per deletion number: the text with gaps, and the deleted text. Deletions may be nested. */
-export function expandCloze(text: string): { a: string; b: string }[] {
+/** Returns one pair per deletion number: the text with gaps, and the deleted text. Returns null if `text` is too long. */
+export function expandCloze(text: string): { a: string; b: string }[] | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
   const { nodes, deletions } = parseCloze(text);
   const numbers = [...new Set(deletions.flatMap((deletion) => deletion.numbers))].sort((left, right) => left - right);
+  if (numbers.length > MAX_NUMBER_COUNT) return null;
   return numbers.map((number) => {
     const hiddenDeletions = deletions.filter((deletion) => deletion.numbers.includes(number));
     const answers = new Set(hiddenDeletions.map((deletion) => renderNodes(deletion.content, []).trim()));

@@ -14,8 +14,7 @@ const ROLLBACK_JOURNAL_FORMAT_VERSIONS = [1, 1];
 // Ids are read as text, since a 64-bit id need not fit a JavaScript number.
 const NOTES_QUERY = 'SELECT CAST(mid AS TEXT) AS noteTypeId, CAST(flds AS TEXT) AS fields FROM notes ORDER BY id';
 const FIELDS_QUERY = 'SELECT CAST(ntid AS TEXT) AS id, name FROM fields ORDER BY ntid, ord';
-// The index on `name` uses Anki's "unicase" collation, which expo-sqlite cannot register.
-const DECKS_QUERY = 'SELECT CAST(id AS TEXT) AS id, name FROM decks NOT INDEXED';
+const DECKS_QUERY = 'SELECT CAST(id AS TEXT) AS id, name FROM decks';
 // A card in a filtered deck keeps its own deck in `odid`.
 const USED_DECKS_QUERY = 'SELECT DISTINCT CAST(CASE odid WHEN 0 THEN did ELSE odid END AS TEXT) AS id FROM cards';
 
@@ -29,6 +28,13 @@ const legacyNoteTypesSchema = v.pipe(
 const legacyDecksSchema = v.pipe(v.string(), v.parseJson(), v.record(v.string(), nameSchema));
 
 type NamedRows = v.InferOutput<typeof namedRowsSchema>;
+
+/** Name columns use Anki's own collation. expo-sqlite cannot register it, and SQLite cannot read `fields` without it. */
+async function removeCustomCollation(database: DeserializedDatabase): Promise<void> {
+  await database.getAllAsync('PRAGMA writable_schema = ON');
+  await database.getAllAsync("UPDATE sqlite_master SET sql = replace(sql, ' unicase', ' BINARY')");
+  await database.getAllAsync('PRAGMA writable_schema = RESET');
+}
 
 /** Schema 18 has tables for what schema 11 stores as JSON in `col`. */
 async function hasTable(database: DeserializedDatabase, tableName: 'fields' | 'decks'): Promise<boolean> {
@@ -83,6 +89,7 @@ export async function readCollection(
   collection.set(ROLLBACK_JOURNAL_FORMAT_VERSIONS, SQLITE_FORMAT_VERSIONS_OFFSET);
   const database = await deserializeDatabase(collection);
   try {
+    await removeCustomCollation(database);
     const [notes] = await database.getAllAsync<{ count: number }>('SELECT count(*) AS count FROM notes');
     if (notes && notes.count > MAX_ROW_COUNT) return createTooManyRowsError(notes.count);
     const { fieldNames, rows, mapping } = mergeNoteTypes(await selectNoteTypes(database));

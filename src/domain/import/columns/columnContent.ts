@@ -9,7 +9,8 @@ const MAX_HEADWORD_WORD_COUNT = 4;
 const STEM_LENGTH = 4;
 
 const LONG_ID_PATTERN = /^(?:\d{10,}|(?=.*\d)[\da-f-]{16,})$/i;
-const COUNTER_PATTERN = /^[a-z_#-]{0,12}(\d+)\.?$/i;
+/** "12", "12.", "Q12" or "card-012". */
+const COUNTER_PATTERN = /^(?:[a-z#]{0,2}|[\w-]{1,20}[_-])(\d+)\.?$/i;
 const LINK_OR_MEDIA_PATTERN = /^https?:\/\/\S+$|\.(?:mp3|ogg|wav|m4a|mp4|jpe?g|png|gif|svg|webp)$/i;
 const TAG_LIST_PATTERN = /^\S+(?:::|_)[^\s_]/;
 const HAN_PATTERN = /\p{Script=Han}/u;

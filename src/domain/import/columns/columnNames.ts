@@ -1,7 +1,6 @@
-import { LANGUAGE_CODES, type LanguageCode } from '../../languages/languages';
-import { MAX_COLUMN_COUNT } from '../importTable';
 import { COLUMN_NAMES_BY_ROLE, UNAMBIGUOUS_BACK_NAMES, type ColumnRole } from './columnVocabulary';
-import { LANGUAGE_NAMES } from './languageNames';
+import { LANGUAGE_NAMES, OTHER_LANGUAGE_CODES } from './languageNames';
+import { LANGUAGE_CODES, type LanguageCode } from '../../languages/languages';
 
 const MAX_NAME_LENGTH = 40;
 /** Decides the role of a name of several words: "Word audio" is metadata. */
@@ -11,6 +10,9 @@ const NEUTRAL_WORDS = new Set(['card', 'correct', 'field', 'more', 'name', 'side
 
 const CAMEL_CASE_BOUNDARY_PATTERN = /([a-z])([A-Z\d])/g;
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+/** In lower case, these words can be the first entry of a word list. */
+const CAPITALIZED_SIDE_NAME_PATTERN = /^\s*(?:Question|Answer|Term|Word|QUESTION|ANSWER|TERM|WORD)/;
+const ROW_NUMBER_NAME_PATTERN = /^(?:id|nr\.?|no\.)$/i;
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 interface ColumnName {
@@ -26,10 +28,11 @@ function normalizeName(name: string): string {
 }
 
 const LANGUAGE_BY_NAME = new Map(LANGUAGE_NAMES.map(([name, code]) => [normalizeName(name), code]));
-// "id" is an identifier far more often than Indonesian.
-const LANGUAGE_BY_CODE = new Map<string, LanguageCode>(
-  LANGUAGE_CODES.filter((code) => code !== 'id').map((code) => [code, code]),
-);
+const LANGUAGE_BY_CODE = new Map([
+  // "id" is an identifier far more often than Indonesian.
+  ...LANGUAGE_CODES.filter((code) => code !== 'id').map((code): [string, LanguageCode] => [code, code]),
+  ...OTHER_LANGUAGE_CODES,
+]);
 const ROLE_BY_NAME = new Map(
   COLUMN_NAMES_BY_ROLE.flatMap(([role, names]) => names.split(',').map((name) => [normalizeName(name), role] as const)),
 );
@@ -73,15 +76,19 @@ export function findLanguageByName(text: string): LanguageCode | null {
   return LANGUAGE_BY_NAME.get(normalizeName(name)) ?? null;
 }
 
+function isUnambiguousName(name: string): boolean {
+  return CAPITALIZED_SIDE_NAME_PATTERN.test(name) || splitIntoTerms(name).some((term) => UNAMBIGUOUS_NAMES.has(term));
+}
+
 /**
  * A header names two different kinds of column, or has one name that is rarely vocabulary. "Frage, question" and
  * "Deutsch, German" name one kind twice, so they are pairs.
  */
 export function looksLikeHeader(cells: string[], minKnownNameCount: number): boolean {
-  const knownCells = cells.slice(0, MAX_COLUMN_COUNT).filter((cell) => parseColumnName(cell).isFullyKnown);
-  const names = knownCells.map(parseColumnName);
-  if (names.length < minKnownNameCount) return false;
-  if (!names.some(({ role }) => role === 'front' || role === 'back' || role === 'language')) return false;
-  if (names.length === 1) return knownCells.flatMap(splitIntoTerms).some((term) => UNAMBIGUOUS_NAMES.has(term));
-  return new Set(names.map(({ role, language }) => `${role} ${language}`)).size > 1;
+  const knownCells = cells.filter((cell) => parseColumnName(cell).isFullyKnown);
+  if (knownCells.length < minKnownNameCount) return false;
+  if (cells.length > 2 && ROW_NUMBER_NAME_PATTERN.test(cells[0] ?? '')) return true;
+  const containsSentence = cells.some((cell) => cell.length > MAX_NAME_LENGTH || cell.includes('?'));
+  if (knownCells.length === 1) return knownCells.some(isUnambiguousName) && !containsSentence;
+  return new Set(knownCells.map(parseColumnName).map(({ role, language }) => `${role} ${language}`)).size > 1;
 }

@@ -3,7 +3,7 @@ export type ColumnRole = 'front' | 'back' | 'language' | 'reading' | 'detail' | 
 
 /** Back-side names that are rarely the first entry of a word list, unlike "back". */
 export const UNAMBIGUOUS_BACK_NAMES =
-  'answer, meaning, translation, definition, description, bedeutung, übersetzung, uebersetzung, traduction, traducción, ' +
+  'meaning, translation, definition, description, bedeutung, übersetzung, uebersetzung, traduction, traducción, ' +
   'traduzione, tradução, significado, significato, signification, definición, definizione, definição, vertaling, ' +
   'betekenis, tłumaczenie, traducere, překlad, перевод, переклад, значение, определение, 意味, 释义, 翻译, 뜻';
 
@@ -37,7 +37,8 @@ export const COLUMN_NAMES_BY_ROLE: [ColumnRole, string][] = [
   ],
   [
     'back',
-    `${UNAMBIGUOUS_BACK_NAMES}, back, response, solution, gloss, target, capital, expansion, antwort, rückseite, ` +
+    `${UNAMBIGUOUS_BACK_NAMES}, back, answer, response, solution, def, gloss, keyword, target, capital, ` +
+      'expansion, antwort, rückseite, column 2, field 2, spalte 2, ' +
       'hinten, lösung, beschreibung, hauptstadt, réponse, verso, respuesta, reverso, risposta, retro, resposta, ' +
       'antwoord, odpowiedź, odpověď, răspuns, cevap, svar, ответ, відповідь, 答え, 答案, 裏面, 背面, ' +
       'a, a body, side b, seite b, side 2, text 2',
@@ -46,6 +47,7 @@ export const COLUMN_NAMES_BY_ROLE: [ColumnRole, string][] = [
     'front',
     'front, question, term, word, headword, lemma, expression, phrase, vocab, vocabulary, prompt, source, original, ' +
       'concept, abbreviation, acronym, country, state, learnable, character, kanji, hanzi, simplified, traditional, ' +
+      'abbr, infinitive, verb, noun, singular, infinitiv, nomen, substantiv, column 1, field 1, spalte 1, ' +
       'frage, vorderseite, vorne, wort, begriff, vokabel, abkürzung, land, mot, terme, recto, pregunta, palabra, ' +
       'término, anverso, domanda, parola, fronte, pergunta, palavra, frente, vraag, woord, pytanie, słowo, otázka, ' +
       'slovo, întrebare, cuvânt, soru, kelime, fråga, вопрос, питання, слово, термин, 単語, 問題, 表面, 单词, 问题, ' +

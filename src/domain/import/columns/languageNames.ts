@@ -20,6 +20,21 @@ const OTHER_NAMES: Partial<Record<LanguageCode, string>> = {
   zh: 'mandarin chinois chino cinese chinês китайский 中国語 汉语 중국어',
 };
 
+/** Codes that headers use besides the two-letter ones. */
+export const OTHER_LANGUAGE_CODES: [string, LanguageCode][] = [
+  ['cn', 'zh'],
+  ['cz', 'cs'],
+  ['deu', 'de'],
+  ['eng', 'en'],
+  ['esp', 'es'],
+  ['fra', 'fr'],
+  ['ger', 'de'],
+  ['ita', 'it'],
+  ['jp', 'ja'],
+  ['rus', 'ru'],
+  ['ua', 'uk'],
+];
+
 /** Every known name of every supported language, with its code. */
 export const LANGUAGE_NAMES: [string, LanguageCode][] = LANGUAGE_CODES.flatMap((code) => {
   const names = [...Object.values(LANGUAGES[code].names), ...(OTHER_NAMES[code]?.split(' ') ?? [])];

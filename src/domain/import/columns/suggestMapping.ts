@@ -8,28 +8,35 @@ function isNamedSide({ role }: ColumnProfile): boolean {
   return role === 'front' || role === 'back' || role === 'language';
 }
 
-/** Returns how unlikely the column is to be a side, from 0. */
-function rankColumn(column: ColumnProfile): number {
-  if (column.role === 'metadata' && parseColumnName(column.name ?? '').role === 'metadata') return 5;
-  if (isNamedSide(column)) return column.isMostlyEmpty ? 2 : 0;
-  if (column.values.length === 0) return 4;
-  if (column.isMostlyEmpty || column.role === 'metadata') return 3;
-  return column.role === null ? 1 : 2;
+/** From the best candidate for a side to the worst. */
+const RANK = { namedSide: 0, text: 1, supportingText: 2, sparseOrRepetitive: 3, empty: 4, namedMetadata: 5 };
+
+function rankColumn(column: ColumnProfile, columns: ColumnProfile[]): number {
+  const { index, name, role, values, isMostlyEmpty } = column;
+  if (role === 'metadata' && parseColumnName(name ?? '').role === 'metadata') return RANK.namedMetadata;
+  // "Source" is a side before "Target", and a citation in the last column.
+  const isUnpairedFront =
+    role === 'front' && !columns.slice(index).some((other) => other.role === 'back' || other.role === 'language');
+  if (isNamedSide(column) && !isUnpairedFront) return isMostlyEmpty ? RANK.supportingText : RANK.namedSide;
+  if (values.length === 0) return RANK.empty;
+  if (isMostlyEmpty || role === 'metadata') return RANK.sparseOrRepetitive;
+  return role === null || isUnpairedFront || index === 0 ? RANK.text : RANK.supportingText;
+}
+
+/** "Simplified" and "Traditional" are both fronts, so neither is the answer to the other. */
+function isSameSide(column: ColumnProfile, other: ColumnProfile): boolean {
+  return isNamedSide(column) && column.role === other.role && column.language === other.language;
 }
 
 function suggestSides(columns: ColumnProfile[]): [number, number] {
-  const filledColumns = columns.filter((column) => column.values.length > 0 || isNamedSide(column));
-  const candidates =
-    filledColumns.length === 2 && !columns.some((column) => column.isMostlyCloze) ? filledColumns : [...columns];
-  const [first, ...others] = candidates.sort(
-    (left, right) => rankColumn(left) - rankColumn(right) || left.index - right.index,
-  );
-  // "Simplified" and "Traditional" are both fronts, so neither is the answer to the other.
-  const isSameSide = (column: ColumnProfile) =>
-    isNamedSide(column) && column.role === first?.role && column.language === first.language;
-  const second = others.find((column) => !isSameSide(column) && rankColumn(column) <= 2) ?? others[0];
-  if (!first || !second) return [0, 1];
-  const [left, right] = first.index < second.index ? [first, second] : [second, first];
+  const [best, ...others] = columns
+    .map((column) => ({ ...column, rank: rankColumn(column, columns) }))
+    .sort((left, right) => left.rank - right.rank || left.index - right.index);
+  if (!best) return [0, 1];
+  // The field after a cloze text is its extra text, even if no note has any.
+  if (best.isMostlyCloze && best.index + 1 < columns.length) return [best.index, best.index + 1];
+  const second = others.find((other) => !isSameSide(best, other) && other.rank <= RANK.text) ?? others[0] ?? best;
+  const [left, right] = best.index < second.index ? [best, second] : [second, best];
   return left.role === 'back' && right.role === 'front' ? [right.index, left.index] : [left.index, right.index];
 }
 

@@ -1,3 +1,4 @@
+import { containsCloze } from '../anki/cloze';
 import type { Delimiters } from '../importTable';
 import { calculateFraction, findMostFrequent } from '../statistics';
 
@@ -14,22 +15,29 @@ const TAB_WEIGHT = 1.6;
 const TYPED_WEIGHT = 0.95;
 /** For punctuation that is followed by a space, as in a sentence. */
 const PROSE_WEIGHT = 0.9;
+/** Small, so that varying cell counts only separate candidates that split about as many lines. */
+const MAX_INCONSISTENCY_PENALTY = 0.04;
 /** Below this score, a candidate splits too few lines to be the delimiter. */
 const MIN_SCORE = 0.3;
 const RELIABLE_SCORE = 0.75;
+const MIN_ALTERNATING_FRACTION = 0.7;
 
 const QUOTED_FIELD_PATTERN = /(^|[\t;,|]) ?"[^"]*(?:""[^"]*)*" ?(?=[\t;,|]|$)/gm;
 const MARKUP_PATTERN =
-  /<\/\w+>|<\w+ [^<>\t\n]*>|<(?:[biup]|br\/?|div|li|span)>|&(?:nbsp|amp|lt|gt|quot|#\w+);|\{\{c\d+::|\[sound:|:\/\//g;
+  /<\/\w+>|<\w+ [^<>\t\n]*>|<(?:[biup]|br\/?|div|li|span)>|&(?:nbsp|amp|lt|gt|quot|#\w+);|\{\{c\d+::[^\t\n}]*|\[sound:|:\/\//g;
 const NON_DATA_LINE_PATTERN = /^(?:# |\/\/|[\s;,|:=-]*$)/;
 /** "<sep>", a run of symbols such as "---" or "=>", or one symbol that sentences do not use. */
 const CUSTOM_DELIMITER_PATTERN = /<[\w-]{1,12}>|[-=#@$%^&*~+|\\/<>:;§]{2,}|[#@$~^§]| \/ /g;
 const PROSE_PUNCTUATION_PATTERN = /^[,;:]$/;
+const SENTENCE_PUNCTUATION_PATTERN = /, |[-–—:=]/g;
 const BLANK_LINES_PATTERN = /\n{2,}/;
 
 /** Returns the start of `text` without quoted fields and markup, whose punctuation is not a delimiter. */
 function createSample(text: string): string {
-  return text.slice(0, SAMPLE_LENGTH).replace(QUOTED_FIELD_PATTERN, '$1field').replace(MARKUP_PATTERN, 'markup');
+  const start = text.slice(0, SAMPLE_LENGTH);
+  const sample = start.replace(QUOTED_FIELD_PATTERN, '$1field').replace(MARKUP_PATTERN, 'markup');
+  // A cloze note is a sentence that needs no second column.
+  return containsCloze(start) ? sample.replace(SENTENCE_PUNCTUATION_PATTERN, '') : sample;
 }
 
 /** Splits the sample into records, leaving out blank ones and one that the end of the sample may have cut. */
@@ -55,6 +63,11 @@ function countFilledCells(cells: string[]): number {
   return cells.filter((cell) => cell.trim() !== '').length;
 }
 
+function isProsePunctuation(delimiter: string, rows: string[][]): boolean {
+  const isFollowedBySpace = (cells: string[]) => cells.slice(1).every((cell) => cell.startsWith(' '));
+  return PROSE_PUNCTUATION_PATTERN.test(delimiter) && calculateFraction(rows, isFollowedBySpace) > 0.5;
+}
+
 /** Scores by the fraction of lines that `delimiter` splits, and the fraction that it splits into the same cell count. */
 function scoreDelimiter(lines: string[], delimiter: string): number {
   const rows = lines.map((line) => line.split(delimiter)).filter((cells) => cells.length > 1);
@@ -64,13 +77,10 @@ function scoreDelimiter(lines: string[], delimiter: string): number {
   if (delimiter === '\t') return splitFraction * TAB_WEIGHT;
 
   const usualCellCount = findMostFrequent(rows.map((cells) => cells.length));
-  const consistentFraction = calculateFraction(rows, (cells) => cells.length === usualCellCount);
-  const isProse =
-    PROSE_PUNCTUATION_PATTERN.test(delimiter) &&
-    calculateFraction(rows, (cells) => cells.slice(1).every((cell) => cell.startsWith(' '))) > 0.5;
+  const inconsistentFraction = calculateFraction(rows, (cells) => cells.length !== usualCellCount);
+  const isProse = isProsePunctuation(delimiter, rows);
   const weight = (isProse ? PROSE_WEIGHT : 1) * (STANDARD_DELIMITERS.includes(delimiter) ? 1 : TYPED_WEIGHT);
-  // Consistency only separates candidates that split about as many lines.
-  return splitFraction * weight * (0.96 + 0.04 * consistentFraction);
+  return splitFraction * weight * (1 - MAX_INCONSISTENCY_PENALTY * inconsistentFraction);
 }
 
 function findBestDelimiter(lines: string[], candidates: string[]): { delimiter: string; score: number } {
@@ -82,16 +92,28 @@ function findBestDelimiter(lines: string[], candidates: string[]): { delimiter: 
   return best;
 }
 
+/** In text of several lines, a symbol is part of a side unless the lines themselves cannot be the rows. */
+function canReplaceLineBreak({ delimiter, rowDelimiter }: Delimiters, lines: string[]): boolean {
+  const occurrenceCount = lines.join('\n').split(rowDelimiter).length - 1;
+  if (occurrenceCount < 2) return false;
+  const endsEachLine = lines.slice(0, -1).every((line) => line.endsWith(rowDelimiter));
+  if (rowDelimiter.length === 1) return endsEachLine && delimiter !== '\t';
+  const endsText = lines.at(-1)?.endsWith(rowDelimiter) ?? false;
+  return endsEachLine || endsText || lines.some((line) => line.split(delimiter).length !== 2);
+}
+
 /** Tests for a Quizlet export with a custom row delimiter, in which the two delimiters alternate. */
-function isAlternating({ delimiter, rowDelimiter }: Delimiters, records: string[], lines: string[]): boolean {
+function isAlternating(delimiters: Delimiters, records: string[], lines: string[]): boolean {
+  const { delimiter, rowDelimiter } = delimiters;
   if (records.length < 2 || delimiter.includes(rowDelimiter)) return false;
-  // One symbol at the start of a line is text, as in "#ff0000".
-  if (rowDelimiter.length === 1 && lines.some((line) => line.startsWith(rowDelimiter))) return false;
+  if (lines.length > 1 && !canReplaceLineBreak(delimiters, lines)) return false;
   const rows = records.map((record) => record.split(delimiter));
-  if (lines.length === 1 && records.length > 2) return rows.every((cells) => cells.length >= 2);
-  const separatesColumns = lines.length > 1 && lines.every((line) => countFilledCells(line.split(rowDelimiter)) > 1);
-  const isProse = PROSE_PUNCTUATION_PATTERN.test(delimiter) && rows.every((cells) => cells[1]?.startsWith(' '));
-  return !separatesColumns && !isProse && rows.every((cells) => cells.length === 2);
+  if (rows[0]?.length === 1) return false;
+  // One line with many records is not one row, even if some sides contain an unescaped delimiter.
+  if (lines.length === 1 && records.length > 2) {
+    return calculateFraction(rows, (cells) => cells.length > 1) >= MIN_ALTERNATING_FRACTION;
+  }
+  return !isProsePunctuation(delimiter, rows) && rows.every((cells) => cells.length === 2);
 }
 
 /** Returns the delimiters of `text`. Those in `known` are kept, and only the others are detected. */
@@ -106,9 +128,10 @@ export function detectDelimiters(text: string, known: Partial<Delimiters>): Deli
   if (known.rowDelimiter) return { delimiter, rowDelimiter: known.rowDelimiter };
   if (delimiter === '\n') return { delimiter, rowDelimiter: '\n\n' };
 
+  const isDelimiterCertain = Boolean(known.delimiter) || (lines.length > 1 && best.score >= RELIABLE_SCORE);
+  const candidates = isDelimiterCertain ? [delimiter] : [...exportCandidates, ' - ', '=', ':'];
   for (const rowDelimiter of [...customCandidates, ';', '|']) {
     const records = splitSample(sample, rowDelimiter, isTruncated);
-    const candidates = known.delimiter ? exportCandidates : [...exportCandidates, ' - ', '=', ':'];
     const match = candidates.find((candidate) => isAlternating({ delimiter: candidate, rowDelimiter }, records, lines));
     if (match) return { delimiter: match, rowDelimiter };
   }

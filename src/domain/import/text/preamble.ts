@@ -1,7 +1,10 @@
-import { looksLikeHeader } from '../columns/columnNames';
-import type { TableRow } from '../importTable';
+import { findLanguageByName, looksLikeHeader } from '../columns/columnNames';
+import { MAX_COLUMN_COUNT, type TableRow } from '../importTable';
+import { calculateFraction } from '../statistics';
 
 const MAX_PREAMBLE_ROW_COUNT = 10;
+const COMPARED_ROW_COUNT = 30;
+const MIN_RECURRING_FRACTION = 0.1;
 
 const DIGITS_PATTERN = /\d+/g;
 
@@ -23,6 +26,10 @@ function isComment(row: TableRow): boolean {
   return getFilledCells(row).length === 1 || (firstCell.startsWith('# ') && secondCell.startsWith(' '));
 }
 
+function repeatsRow(row: TableRow, earlierRow: TableRow): boolean {
+  return earlierRow.cells.every((cell, column) => cell === row.cells[column]);
+}
+
 function followsBlankRow(rows: TableRow[], rowIndex: number): boolean {
   const previousRow = rows[rowIndex - 1];
   const row = rows[rowIndex];
@@ -42,6 +49,18 @@ function differsOnlyInNumbers(row: TableRow, nextRow: TableRow | undefined): boo
   );
 }
 
+/** Returns the cells that could name their column. A value that recurs below, such as the tag "German", cannot. */
+function getNameCandidates(row: TableRow, rowsBelow: TableRow[]): string[] {
+  const dataRows = rowsBelow.filter((rowBelow) => !repeatsRow(rowBelow, row));
+  return row.cells.slice(0, MAX_COLUMN_COUNT).filter((cell, column) => {
+    const values = dataRows.map((dataRow) => dataRow.cells[column] ?? '');
+    const isLanguageColumn =
+      findLanguageByName(cell) !== null &&
+      calculateFraction(values, (value) => findLanguageByName(value) !== null) >= 0.5;
+    return !isLanguageColumn && calculateFraction(values, (value) => value === cell) < MIN_RECURRING_FRACTION;
+  });
+}
+
 /** Returns the index of the header row, or -1. Only titles and a separate block of details can precede a header. */
 function findHeaderIndex(rows: TableRow[]): number {
   return rows.slice(0, MAX_PREAMBLE_ROW_COUNT).findIndex((row, rowIndex) => {
@@ -52,8 +71,9 @@ function findHeaderIndex(rows: TableRow[]): number {
     );
     const hasDetailsAbove = rowIndex < rows.length / 2 && (isWiderThanRowsAbove || startsSection(rows, rowIndex));
     if (getFilledCells(row).length < 2 || !(hasOnlyTitlesAbove || hasDetailsAbove)) return false;
+    const names = getNameCandidates(row, rows.slice(rowIndex + 1, rowIndex + 1 + COMPARED_ROW_COUNT));
     // A row below other filled rows needs more evidence, because those rows are dropped.
-    return looksLikeHeader(row.cells, hasOnlyTitlesAbove ? 1 : 2) && !differsOnlyInNumbers(row, rows[rowIndex + 1]);
+    return looksLikeHeader(names, hasOnlyTitlesAbove ? 1 : 2) && !differsOnlyInNumbers(row, rows[rowIndex + 1]);
   });
 }
 
@@ -64,11 +84,8 @@ function countTitleRows(rows: TableRow[]): number {
 }
 
 /** Joined exports and printed pages repeat the header. */
-function removeRepeatedHeaders(rows: TableRow[]): TableRow[] {
-  const headerCells = rows[0]?.cells ?? [];
-  return rows.filter(
-    (row, rowIndex) => rowIndex === 0 || headerCells.some((cell, column) => cell !== row.cells[column]),
-  );
+function removeRepeatedHeaders([header, ...dataRows]: TableRow[]): TableRow[] {
+  return header ? [header, ...dataRows.filter((row) => !repeatsRow(row, header))] : [];
 }
 
 /** Removes the comments and titles above the table, and detects its header. */

@@ -4,6 +4,8 @@ import type { Delimiters } from '../importTable';
 
 const CSV_DELIMITERS = ['\t', ';', ',', '|'];
 
+const TRAILING_ENTITY_PATTERN = /&(?:nbsp|amp|lt|gt|quot|apos|#\d+|#x[\da-f]+)$/;
+
 /** Quizlet, the source of other delimiters, neither quotes nor escapes. */
 export function isCsvDialect({ delimiter, rowDelimiter }: Delimiters): boolean {
   return rowDelimiter === '\n' && CSV_DELIMITERS.includes(delimiter);
@@ -30,9 +32,20 @@ function repairQuotes(text: string, delimiter: string): string {
   );
 }
 
+/** Restores each HTML entity that was split at its semicolon. */
+function joinSplitEntities(cells: string[]): string[] {
+  const joinedCells: string[] = [];
+  for (const [column, cell] of cells.entries()) {
+    const followsEntity = TRAILING_ENTITY_PATTERN.test(cells[column - 1] ?? '');
+    joinedCells.push(followsEntity ? `${joinedCells.pop()};${cell}` : cell);
+  }
+  return joinedCells;
+}
+
 function parseCsv(text: string, delimiter: string): Papa.ParseResult<string[]> {
   // Papa's own line ending detection takes seconds on Hermes.
-  return Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const result = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  return delimiter === ';' && text.includes('&') ? { ...result, data: result.data.map(joinSplitEntities) } : result;
 }
 
 /** Splits text with CSV quoting at a one-character `delimiter`. A stray quote never consumes the following rows. */
