@@ -2,8 +2,8 @@ import { base64 } from '@scure/base';
 import CRC32 from 'crc-32';
 import { gunzipSync, gzipSync } from 'fflate';
 
-import type { PairDraft } from '../lists/pair';
 import { parseShareFile, serializeShareFile, type SharedList, type ShareFileResult } from './shareFile';
+import type { PairDraft } from '../lists/pair';
 
 export const MAX_QR_PAYLOAD_LENGTH = 2500;
 
@@ -12,15 +12,24 @@ const GZIP_PREFIX = 'H4sI';
 /** The CRC-32 and the size of the content, 4 bytes each. */
 const GZIP_TRAILER_BYTES = 8;
 const MAX_DEFLATE_RATIO = 1032;
+/** More pairs than usually fit in a code. */
+const PROBE_PAIR_COUNT = 300;
 
-type EncodeResult = { kind: 'payload'; payload: string } | { kind: 'too-long'; length: number; maxLength: number };
+type EncodeResult = { kind: 'payload'; payload: string } | { kind: 'too-long' };
 
-export function encodeQrPayload(list: SharedList, pairs: readonly PairDraft[]): EncodeResult {
+function createPayload(list: SharedList, pairs: readonly PairDraft[]): string {
   const content = new TextEncoder().encode(serializeShareFile(list, pairs));
   // Without a modification time, a list always gives the same code.
-  const payload = base64.encode(gzipSync(content, { level: 9, mtime: 0 }));
-  if (payload.length <= MAX_QR_PAYLOAD_LENGTH) return { kind: 'payload', payload };
-  return { kind: 'too-long', length: payload.length, maxLength: MAX_QR_PAYLOAD_LENGTH };
+  return base64.encode(gzipSync(content, { level: 9, mtime: 0 }));
+}
+
+export function encodeQrPayload(list: SharedList, pairs: readonly PairDraft[]): EncodeResult {
+  // Growing prefixes are tried, so that refusing a long list does not compress all of it.
+  for (let pairCount = PROBE_PAIR_COUNT; ; pairCount *= 2) {
+    const payload = createPayload(list, pairs.slice(0, pairCount));
+    if (payload.length > MAX_QR_PAYLOAD_LENGTH) return { kind: 'too-long' };
+    if (pairCount >= pairs.length) return { kind: 'payload', payload };
+  }
 }
 
 /** fflate verifies neither field of the gzip trailer. */
