@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 /** The rules of each CLDR rule set, as `[base value, rule text]` in ascending order. */
 export type RuleSets = Record<string, [string, string][]>;
+
+const RULES_DIRECTORY = path.join(path.dirname(require.resolve('cldr-rbnf/package.json')), 'rbnf');
 
 const BASE_VALUE_PATTERN = /^\d/;
 const RULE_DELIMITER_PATTERN = /^'|;$/g;
@@ -11,7 +14,7 @@ const PLURAL_FORM_PATTERN = /(\w+)\{(.*?)\}/g;
 const SUBSTITUTION_PATTERN = /([←→=])([^←→=]*)\1/g;
 
 export function readRuleSets(locale: string): RuleSets {
-  const filePath = require.resolve(`cldr-rbnf/rbnf/${locale}.json`);
+  const filePath = path.join(RULES_DIRECTORY, `${locale}.json`);
   return JSON.parse(readFileSync(filePath, 'utf8')).rbnf.rbnf.SpelloutRules;
 }
 

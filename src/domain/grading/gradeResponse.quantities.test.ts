@@ -127,6 +127,7 @@ test.each([
 
 test.each([
   ['de', 'halb acht', '8:30'],
+  ['da', 'lægen kommer kvart i otte', 'lægen kommer kvart over otte'],
   ['pl', 'wpół do ósmej', 'wpół do szóstej'],
   ['es', 'las seis y cuatro', 'las 6:15'],
 ])('another time of day is wrong: %s %j, %j', (language, answer, transcript) => {
@@ -141,6 +142,7 @@ test.each([
   ['en', 'about 10³ cells', 'about 103 cells'],
   ['en', 'King George III', 'King George II'],
   ['zh', '两百五', '205'],
+  ['zh', '请等一个半小时', '请等一个小时'],
   ['sw', 'vidonge 12', 'vidonge 13'],
 ])('another number is wrong: %s %j, %j', (language, answer, transcript) => {
   expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');

@@ -44,6 +44,7 @@ test.each([
   ['ru', 'ёлка', 'елка'],
   ['ar', 'قَلْب', 'قلب'],
   ['he', 'יָד', 'יד'],
+  ['he', 'אֹזֶן', 'אוזן'],
   ['hi', 'ज़रा', 'जरा'],
   ['vi', 'khỏe', 'khoẻ'],
 ])('an optional mark is ignored: %s %j, %j', (language, answer, transcript) => {

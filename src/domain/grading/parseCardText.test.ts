@@ -105,7 +105,7 @@ describe('speech text', () => {
   });
 
   test('text that is wholly in brackets is spoken', () => {
-    expect(parseTranslation('en', '(silence)').speechText).toBe('silence');
+    expect(parseTranslation('en', '(nods, smiles)').speechText).toBe('nods, smiles');
   });
 
   test.each([

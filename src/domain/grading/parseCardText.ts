@@ -21,6 +21,7 @@ interface ParsedCardText {
 
 const SPACES_PATTERN = /[^\S\n]+/g;
 const STRAY_SPACE_PATTERN = / (?=[,.](?: |$))/g;
+const ENCLOSING_BRACKETS_PATTERN = /^[([] ?([^\s()[\]][^()[\]]*)[)\]]$/;
 const SENTENCE_END_PATTERN = /[.!?;。！？؟।]$/;
 const PUNCTUATION_ONLY_PATTERN = /^[\s,.!?。、]*$/;
 
@@ -66,7 +67,7 @@ export function parseCardText(text: string, options: CardTextOptions): ParsedCar
   const readingForms = readingText === writtenText ? writtenForms : listForms(readingText, options);
   const forms = cleanForms([...writtenForms.all, ...readingForms.all]);
   // Text that is only punctuation or only a note is its own answer.
-  const acceptedForms = forms.length > 0 ? forms : [cardText];
+  const acceptedForms = forms.length > 0 ? forms : [cardText.replace(ENCLOSING_BRACKETS_PATTERN, '$1')];
   const spokenForms = cleanForms(readingForms.spoken);
   return { speechText: joinSpokenForms(spokenForms.length > 0 ? spokenForms : acceptedForms), acceptedForms };
 }

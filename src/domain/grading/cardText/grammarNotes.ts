@@ -7,10 +7,11 @@ const INFLECTION_PATTERN = /, ?(?:[-–¨~]|"-)[-¨"a-zà-ÿа-я()/]*(?:, ?[a-z
 const SPACED_INFLECTION_PATTERN = /(?<=[^\d\s]{3}) [-¨][-¨a-zäöü]{1,4}$/;
 /** Matches the labels in "chien, m", "lit n.m.", "maison f" and "quick adj.". */
 const TRAILING_LABEL_PATTERN =
-  /(?<=[^\d\s,]{2})(?:, ?(?:[mfn]|pl|sg)\.?| (?:n\.? ?)?[mf]\.?(?: ?pl\.?)?| (?:[nv]|v\.? ?[ti]r?|pl|sg|adj|adv)\.)(?=$|[,;])/g;
+  /(?<=[^\d\s,]{2})(?:, ?(?:[mfn]|pl|sg)\.?| (?:[ns]\.? ?)?[mf]\.?(?: ?pl\.?)?| (?:[nv]|v\.? ?[ti]r?|pl|sg|adj|adv)\.|,? (?:м|ж|ср|мн)\.)(?=$|[,;])/g;
 const LEADING_LABEL_PATTERN = /(?<=^|; )(?:n|v[ti]?|adj|adv|prep|conj)\. /g;
 const CASE_LABEL_PATTERN = / ?\+ ?(?:Akk|Dat|Gen|[Ii]nf|[Ss]ubj)\.?(?=$|[,;])/g;
 const TRAILING_ARTICLE_PATTERN = /^([^\s,]+), ?([^\s,]+)$/;
+const BRACKETED_ARTICLE_PATTERN = /^(\S+) \((\S+)\)$/;
 const OPEN_SLOT_PATTERN = /(?<!\d ?)[~〜～](?! ?\d)/g;
 
 /** Removes the endings and labels that a dictionary adds to a headword. */
@@ -24,11 +25,15 @@ export function removeGrammarNotes(text: string, isTranslation: boolean): string
     .replace(CASE_LABEL_PATTERN, '');
 }
 
-/** Writes "Hund, der" as "der Hund". */
+/** Writes "Hund, der" as "der Hund", and "huis (het)" as "(het) huis". */
 export function moveTrailingArticle(text: string, { articles }: Lexicon): string {
-  return text.replace(TRAILING_ARTICLE_PATTERN, (match, noun: string, article: string) =>
-    articles.has(article) && !articles.has(noun.toLowerCase()) ? `${article} ${noun}` : match,
-  );
+  return text
+    .replace(TRAILING_ARTICLE_PATTERN, (match, noun: string, article: string) =>
+      articles.has(article) && !articles.has(noun.toLowerCase()) ? `${article} ${noun}` : match,
+    )
+    .replace(BRACKETED_ARTICLE_PATTERN, (match, noun: string, article: string) =>
+      articles.has(article) ? `(${article}) ${noun}` : match,
+    );
 }
 
 /** Lists "to help sb." as "to help somebody" and "to help". */

@@ -1,6 +1,8 @@
 import type { LanguageRules } from './languageRules';
 import { CYRILLIC_DEVOICING_RULES, STRESS_MARK_PATTERN } from './sharedRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-?[врмт][иао](?![а-я])/g;
+
 export const BULGARIAN_RULES: LanguageRules = {
   correctPhrase: 'Правилно',
   commands: {
@@ -24,7 +26,7 @@ export const BULGARIAN_RULES: LanguageRules = {
     [/четиридесет|четирийсет/g, 'четиресет'],
     [/шестдесет/g, 'шейсет'],
   ],
-  expansionRules: [[/(?<=\d)-?[врмт][иао](?![а-я])/g, 'º']],
+  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
   pronunciationRules: CYRILLIC_DEVOICING_RULES,
   negations: 'не, ни, нито, без',
   negationPrefixes: 'не, ни, ням, без, противо',

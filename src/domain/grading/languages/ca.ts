@@ -1,5 +1,7 @@
 import type { LanguageRules } from './languageRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:[rnta]\b|è)/g;
+
 export const CATALAN_RULES: LanguageRules = {
   correctPhrase: 'Correcte',
   commands: {
@@ -18,7 +20,7 @@ export const CATALAN_RULES: LanguageRules = {
   spellingRules: [[/l[·.]l/g, 'll']],
   expansionRules: [
     [/\b([dlmnst])'/g, '$1 '],
-    [/(?<=\d)(?:[rnta]\b|è)/g, 'º'],
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: { sr: 'senyor', sra: 'senyora', dr: 'doctor', dra: 'doctora', sóc: 'soc' },
   pronunciationRules: [

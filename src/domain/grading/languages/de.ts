@@ -2,6 +2,9 @@ import type { LanguageRules } from './languageRules';
 
 /** Swiss spelling has no ß. Only "Maße" and "Buße" become other words without it. */
 const OPTIONAL_SHARP_S_PATTERN = /ß(?:(?<!\b(?:ma|bu)ß)|(?!en?\b))/g;
+const BLOOD_PRESSURE_SEPARATOR_PATTERN = /(?<=\d\d) zu (?=\d\d)/g;
+const TIME_PERIOD_PATTERN = /(?<=\d)\.(?=\d\d uhr)/g;
+const CONTRACTED_ES_PATTERN = /'s\b|(?<=\b(?:geht|gibt))s\b/g;
 
 export const GERMAN_RULES: LanguageRules = {
   correctPhrase: 'Richtig',
@@ -32,9 +35,9 @@ export const GERMAN_RULES: LanguageRules = {
   expansionRules: [
     [/\bz\. ?b\b\.?/g, 'zum beispiel'],
     [/\bd\. ?h\b\.?/g, 'das heisst'],
-    [/(?<=\d\d) zu (?=\d\d)/g, '/'],
-    [/(?<=\d)\.(?=\d\d uhr)/g, ':'],
-    [/'s\b|(?<=\b(?:geht|gibt))s\b/g, ' es'],
+    [BLOOD_PRESSURE_SEPARATOR_PATTERN, '/'],
+    [TIME_PERIOD_PATTERN, ':'],
+    [CONTRACTED_ES_PATTERN, ' es'],
     [/(?:und)?einhalb/g, ' ein halb'],
   ],
   wordVariants: {

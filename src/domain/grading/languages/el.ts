@@ -1,5 +1,7 @@
 import type { LanguageRules } from './languageRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:οσ|ου|ησ|ο|η)(?![ά-ώ])/g;
+
 export const GREEK_RULES: LanguageRules = {
   correctPhrase: 'Σωστά',
   commands: {
@@ -16,7 +18,7 @@ export const GREEK_RULES: LanguageRules = {
   replyWords: 'ναι, όχι',
   genderEndings: 'ος/η, ός/ή, ος/α, ός/ά, ος/ο, ός/ό',
   spellingRules: [[/ς/g, 'σ']],
-  expansionRules: [[/(?<=\d)(?:οσ|ου|ησ|ο|η)(?![ά-ώ])/g, 'º']],
+  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
   wordVariants: { εφτά: 'επτά', οχτώ: 'οκτώ', εννιά: 'εννέα', μια: 'μία', δυο: 'δύο', δε: 'δεν', κι: 'και' },
   hasUnmarkedCapitals: true,
   pronunciationRules: [
@@ -47,6 +49,7 @@ export const GREEK_RULES: LanguageRules = {
     800: 'οχτακόσια',
     1000: 'χιλιάδες',
   },
+  multiples: 'μισι',
   units: {
     g: 'γραμμάριο, γραμμάρια',
     kg: 'κιλό, κιλά',

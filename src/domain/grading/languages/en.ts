@@ -1,9 +1,29 @@
-import type { LanguageRules } from './languageRules';
+import type { LanguageRules, ReplacementRule } from './languageRules';
 
 const INFINITIVE_MARKER_PATTERN =
   /^\s*to (?!(?:the|an?|my|your|his|her|our|their|me|you|him|us|them|hundred|thousand|million)\b)(?=[a-z])/;
 const BRITISH_DIGRAPH_PATTERN =
   /(?<=\bh|\bp|\ban|\bgyn|\bf|\bc|orthop)a(?=e[mdsc])|a(?=emi[ac])|\bo(?=e[ds])|(?<=rrh|pn|\bf|\bc)o(?=e[atl])/g;
+
+const CONTRACTION_RULES: ReplacementRule[] = [
+  [/\b(?:can't|cannot)\b/g, 'can not'],
+  [/\bwon't\b/g, 'will not'],
+  [/\bshan't\b/g, 'shall not'],
+  [/n't\b|(?<=\b(?:do|does|did|is|are|was|were|has|have|could|would|should))nt\b/g, ' not'],
+  [/\blet's\b/g, 'let us'],
+  [/'m\b/g, ' am'],
+  [/'re\b/g, ' are'],
+  [/'ve\b/g, ' have'],
+  [/'ll\b/g, ' will'],
+  [/'d(?= better| been)/g, ' had'],
+  [/'d\b/g, ' would'],
+  [/'s(?= got| been)/g, ' has'],
+  [/(?<=\b(?:it|s?he|that|t?here|what|where|when|who|how))'s\b/g, ' is'],
+  [/\bgonna\b/g, 'going to'],
+  [/\bwanna\b/g, 'want to'],
+];
+
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:st|nd|rd|th)\b/g;
 
 export const ENGLISH_RULES: LanguageRules = {
   correctPhrase: 'Correct',
@@ -44,22 +64,8 @@ export const ENGLISH_RULES: LanguageRules = {
     [/\be\. ?g\b\.?/g, 'for example'],
     [INFINITIVE_MARKER_PATTERN, ''],
     [BRITISH_DIGRAPH_PATTERN, ''],
-    [/\b(?:can't|cannot)\b/g, 'can not'],
-    [/\bwon't\b/g, 'will not'],
-    [/\bshan't\b/g, 'shall not'],
-    [/n't\b|(?<=\b(?:do|does|did|is|are|was|were|has|have|could|would|should))nt\b/g, ' not'],
-    [/\blet's\b/g, 'let us'],
-    [/'m\b/g, ' am'],
-    [/'re\b/g, ' are'],
-    [/'ve\b/g, ' have'],
-    [/'ll\b/g, ' will'],
-    [/'d(?= better| been)/g, ' had'],
-    [/'d\b/g, ' would'],
-    [/'s(?= got| been)/g, ' has'],
-    [/(?<=\b(?:it|s?he|that|t?here|what|where|when|who|how))'s\b/g, ' is'],
-    [/\bgonna\b/g, 'going to'],
-    [/\bwanna\b/g, 'want to'],
-    [/(?<=\d)(?:st|nd|rd|th)\b/g, 'º'],
+    ...CONTRACTION_RULES,
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: {
     dr: 'doctor',

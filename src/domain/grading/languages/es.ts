@@ -10,6 +10,8 @@ const DIACRITIC_ACCENT_RULES: ReplacementRule[] = [
   [/^([cds])ó(mo|nde|lo)$/, '$1o$2'],
 ];
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)\.?(?:o|a|er)\b/g;
+
 export const SPANISH_RULES: LanguageRules = {
   correctPhrase: 'Correcto',
   commands: {
@@ -26,7 +28,7 @@ export const SPANISH_RULES: LanguageRules = {
   replyWords: 'sí, no',
   placeholders: { algn: 'alguien', alg: 'alguien' },
   genderEndings: 'o/a, e/a, os/as, es/as, /a, /s, /es',
-  expansionRules: [[/(?<=\d)\.?(?:o|a|er)\b/g, 'º']],
+  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
   wordVariants: {
     sr: 'señor',
     sra: 'señora',

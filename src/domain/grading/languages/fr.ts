@@ -44,6 +44,8 @@ const PRONUNCIATION_RULES: ReplacementRule[] = [
   [/T/g, 't'],
 ];
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)\.?(?:ère|ème|eme|er|re|e)\b/g;
+
 export const FRENCH_RULES: LanguageRules = {
   correctPhrase: 'Correct',
   commands: {
@@ -68,7 +70,7 @@ export const FRENCH_RULES: LanguageRules = {
   ],
   expansionRules: [
     [/\b([cdjlmnst]|qu)'/g, '$1 '],
-    [/(?<=\d)\.?(?:ère|ème|eme|er|re|e)\b/g, 'º'],
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: { dr: 'docteur', mme: 'madame', mlle: 'mademoiselle', st: 'saint', ste: 'sainte', clef: 'clé' },
   hasUnmarkedCapitals: true,

@@ -41,6 +41,7 @@ export const HINDI_RULES: LanguageRules = {
     88: 'अठासी',
     95: 'पचानबे',
   },
+  multiples: 'साढ़े, सवा, पौने, पौन',
   units: {
     g: 'ग्राम',
     kg: 'किलो',

@@ -1,6 +1,9 @@
 import type { LanguageRules } from './languageRules';
 import { DOTTED_TIME_RULE } from './sharedRules';
 
+const RUPIAH_AMOUNT_PATTERN = /\brp\.? ?(\d+(?:[.,]\d+)*)/g;
+const RINGGIT_AMOUNT_PATTERN = /\brm ?(\d+(?:[.,]\d+)*)/g;
+
 export const INDONESIAN_RULES: LanguageRules = {
   correctPhrase: 'Benar',
   commands: {
@@ -16,8 +19,8 @@ export const INDONESIAN_RULES: LanguageRules = {
   clauseOpeners: 'saya, aku, anda, kamu, awak, ini, itu, apa, siapa, di mana, tetapi, tapi, karena, kerana, kalau, dan',
   replyWords: 'ya, tidak',
   expansionRules: [
-    [/\brp\.? ?(\d+(?:[.,]\d+)*)/g, '$1 rupiah'],
-    [/\brm ?(\d+(?:[.,]\d+)*)/g, '$1 ringgit'],
+    [RUPIAH_AMOUNT_PATTERN, '$1 rupiah'],
+    [RINGGIT_AMOUNT_PATTERN, '$1 ringgit'],
     DOTTED_TIME_RULE,
     [/\bke-?(\d+)/g, '$1º'],
   ],
@@ -26,6 +29,7 @@ export const INDONESIAN_RULES: LanguageRules = {
   negationPrefixes: 'nir, tuna, ketidak',
   opposites: 'atas/bawah, dalam/luar, sebelum/sesudah/setelah/selepas, tinggi/rendah, kiri/kanan',
   cardinals: { 0: 'nol, kosong, sifar', 1000000: 'sejuta' },
+  multiples: 'sekali, separuh',
   units: {
     g: 'gram',
     kg: 'kilo',

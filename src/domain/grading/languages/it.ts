@@ -1,5 +1,7 @@
 import type { LanguageRules } from './languageRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)[oa]\b|(?<=\b(?:\d|10))°(?! ?c\b)/g;
+
 export const ITALIAN_RULES: LanguageRules = {
   correctPhrase: 'Giusto',
   commands: {
@@ -28,7 +30,7 @@ export const ITALIAN_RULES: LanguageRules = {
     [/'/g, ' '],
     [/tré/g, 'tre'],
     [/centott/g, 'centoott'],
-    [/(?<=\d)[oa]\b|(?<=\b(?:\d|10))°(?! ?c\b)/g, 'º'],
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: { sig: 'signor', dott: 'dottor', dr: 'dottor', prof: 'professor' },
   pronunciationRules: [

@@ -21,7 +21,7 @@ export const JAPANESE_RULES: LanguageRules = {
   isUnspaced: true,
   convertScript: convertToHiragana,
   expansionRules: [[FINAL_LENGTH_MARK_PATTERN, '']],
-  negationAffixes: 'ない, なく, なかっ, なけれ, ません, ず, いいえ, 不, 無, 非, 未',
+  negationAffixes: 'ない, なく, なかっ, なけれ, ません, ず, るな, いいえ, 不, 無, 非, 未',
   opposites: [
     '高/低, 上/下, 内/外, 前/後, 入/出/退, 左/右, 増/減, 開/閉, 大/小, 東/西, 南/北',
     'いち/に/さん/よん/ご/ろく/なな/しち/はち/きゅう/じゅう/ひゃく/せん/まん',
@@ -29,8 +29,10 @@ export const JAPANESE_RULES: LanguageRules = {
   ].join(', '),
   hasDecimalPoint: true,
   cardinals: { 0: '零, ゼロ' },
+  multiples: '半',
   units: {
     g: 'グラム',
+    kg: 'キロ',
     l: 'リットル',
     m: 'メートル',
     cm: 'センチ',

@@ -18,6 +18,7 @@ export const KOREAN_RULES: LanguageRules = {
   opposites: '고/저, 상/하, 내/외, 전/후, 입/출/퇴, 왼/오른, 좌/우',
   hasDecimalPoint: true,
   cardinals: { 0: '제로', 1: '첫' },
+  multiples: '반',
   units: {
     g: '그램',
     kg: '킬로',

@@ -34,6 +34,8 @@ export interface LanguageRules {
   convertScript?: (text: string) => string;
   /** Removes optional marks and unifies spelling variants. Applied to the whole text after `convertScript`. */
   spellingRules?: ReplacementRule[];
+  /** Derives a second spelling from the marks of an accepted form, before folding removes them. */
+  unmarkedSpellingRules?: ReplacementRule[];
   /** Expands contractions and marks ordinal digits with "º". Applied to the whole text after `spellingRules`. */
   expansionRules?: ReplacementRule[];
   /** The standard form of single words that are abbreviations or variants. */

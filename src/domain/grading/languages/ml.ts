@@ -85,6 +85,7 @@ export const MALAYALAM_RULES: LanguageRules = {
   },
   ordinals: { 1: 'ഒന്ന', 2: 'രണ്ട', 3: 'മൂന്ന', 4: 'നാല', 5: 'അഞ്ച', 6: 'ആറ', 7: 'ഏഴ', 8: 'എട്ട', 9: 'ഒമ്പത', 10: 'പത്ത' },
   ordinalEndings: 'ാം, ാമത്തെ, ാമത്',
+  multiples: 'ക്കാൽ',
   units: {
     g: 'ഗ്രാം',
     kg: 'കിലോ',

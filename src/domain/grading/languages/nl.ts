@@ -1,5 +1,9 @@
 import type { LanguageRules } from './languageRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:e|de|ste)\b/g;
+const TIME_PERIOD_PATTERN = /(?<=\d)\.(?=\d\d uur)/g;
+const CONNECTOR_WITHOUT_DIAERESIS_PATTERN = /(?<=twee|drie)en(?=[a-z]+tig)/g;
+
 export const DUTCH_RULES: LanguageRules = {
   correctPhrase: 'Goed',
   commands: {
@@ -16,12 +20,12 @@ export const DUTCH_RULES: LanguageRules = {
   replyWords: 'ja, nee',
   placeholders: { iem: 'iemand', iemd: 'iemand' },
   expansionRules: [
-    [/(?<=\d)\.(?=\d\d uur)/g, ':'],
+    [TIME_PERIOD_PATTERN, ':'],
     [/(?<!\w)'t\b/g, 'het'],
     [/(?<!\w)'n\b/g, 'een'],
     [/\b([mz])'n\b/g, '$1ijn'],
-    [/(?<=twee|drie)en(?=[a-z]+tig)/g, 'ën'],
-    [/(?<=\d)(?:e|de|ste)\b/g, 'º'],
+    [CONNECTOR_WITHOUT_DIAERESIS_PATTERN, 'ën'],
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: { dr: 'dokter', mevr: 'mevrouw', nr: 'nummer', één: 'een' },
   pronunciationRules: [

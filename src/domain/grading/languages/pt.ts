@@ -1,5 +1,8 @@
 import type { LanguageRules } from './languageRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)\.?[oa]\b/g;
+const REAL_AMOUNT_PATTERN = /r\$ ?(\d+(?:[.,]\d+)*)/g;
+
 export const PORTUGUESE_RULES: LanguageRules = {
   correctPhrase: 'Correto',
   commands: {
@@ -17,8 +20,8 @@ export const PORTUGUESE_RULES: LanguageRules = {
   placeholders: { alg: 'alguém' },
   genderEndings: 'o/a, e/a, os/as, /a, /s',
   expansionRules: [
-    [/r\$ ?(\d+(?:[.,]\d+)*)/g, '$1 reais'],
-    [/(?<=\d)\.?[oa]\b/g, 'º'],
+    [REAL_AMOUNT_PATTERN, '$1 reais'],
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: { sr: 'senhor', sra: 'senhora', dr: 'doutor', dra: 'doutora', pra: 'para', tá: 'está', tô: 'estou' },
   pronunciationRules: [

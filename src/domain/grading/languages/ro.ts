@@ -1,5 +1,8 @@
 import type { LanguageRules } from './languageRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-(?:lea|a)\b/g;
+const LINKER_AFTER_NUMBER_PATTERN = /(?<=\d|zeci|zeci și \S{1,6}|sut[ăe]|mi[ei]) de\b/g;
+
 export const ROMANIAN_RULES: LanguageRules = {
   correctPhrase: 'Corect',
   commands: {
@@ -20,8 +23,8 @@ export const ROMANIAN_RULES: LanguageRules = {
     [/ţ/g, 'ț'],
   ],
   expansionRules: [
-    [/(?<=\d|zeci|zeci și \S{1,6}|sut[ăe]|mi[ei]) de\b/g, ''],
-    [/(?<=\d)-(?:lea|a)\b/g, 'º'],
+    [LINKER_AFTER_NUMBER_PATTERN, ''],
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: { dl: 'domnul', dna: 'doamna', dr: 'doctor', dvs: 'dumneavoastră' },
   pronunciationRules: [[/â/g, 'î']],

@@ -1,6 +1,10 @@
 import type { LanguageRules } from './languageRules';
 import { CYRILLIC_DEVOICING_RULES, STRESS_MARK_PATTERN } from './sharedRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-(?:ый|ой|ий|ая|ое|го|му|[йяемюх])(?![а-я])/g;
+const ATTACHED_HALF_HOUR_PATTERN =
+  /(?<=^| )пол-?(?=(?:перв|втор|треть|четверт|пят|шест|седьм|восьм|девят|десят|\S+надцат)[ое]го)/g;
+
 export const RUSSIAN_RULES: LanguageRules = {
   correctPhrase: 'Правильно',
   commands: {
@@ -29,8 +33,8 @@ export const RUSSIAN_RULES: LanguageRules = {
     [/ѝ/g, 'и'],
   ],
   expansionRules: [
-    [/(?<=^| )пол-?(?=(?:перв|втор|треть|четверт|пят|шест|седьм|восьм|девят|десят|\S+надцат)[ое]го)/g, 'пол '],
-    [/(?<=\d)-(?:ый|ой|ий|ая|ое|го|му|[йяемюх])(?![а-я])/g, 'º'],
+    [ATTACHED_HALF_HOUR_PATTERN, 'пол '],
+    [ORDINAL_SUFFIX_PATTERN, 'º'],
   ],
   wordVariants: { нуль: 'ноль', ул: 'улица' },
   pronunciationRules: [[/ться$/, 'тся'], [/(?<=[жшчщ])ь$/, ''], [/([лмнпс])\1/g, '$1'], ...CYRILLIC_DEVOICING_RULES],

@@ -13,7 +13,7 @@ export const SHARED_OPPOSITES: TermList = [
   'intra/inter/extra/ekstra, интра/интер/экстра/екстра, endo/exo/ekso/egzo/ecto/ekto/epi/peri/myo/mio',
   'эндо/экзо, ендо/екзо, sub/super/supra/infra, infer/super, anter/poster, pre/post, pré/post, prä/post, пре/пост',
   'in/ex/eks, im/ex/eks, им/экс/екс, ин/экс/екс, ab/ad, аб/ад, aff/eff, afer/efer, homo/hetero, гомо/гетеро',
-  'mono/poly/poli, uni/bi/tri/multi, sys/dia, sis/dia, сис/диа, min/max/maks, мин/макс, benig/malig, olig/poly/poli',
+  'mono/di/poly/poli, uni/bi/tri/multi, sys/dia, sis/dia, сис/диа, min/max/maks, мин/макс, benig/malig, olig/poly/poli',
 ].join(', ');
 
 export const METRIC_PREFIXES: Record<string, TermList> = {

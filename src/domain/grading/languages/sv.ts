@@ -1,6 +1,8 @@
 import type { LanguageRules } from './languageRules';
 import { DOTTED_TIME_RULE } from './sharedRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d):[ae]\b/g;
+
 export const SWEDISH_RULES: LanguageRules = {
   correctPhrase: 'Rätt',
   commands: {
@@ -16,7 +18,7 @@ export const SWEDISH_RULES: LanguageRules = {
   clauseOpeners: 'jag, du, han, hon, vi, det, hur, vad, var, men, eftersom, och',
   replyWords: 'ja, nej',
   placeholders: { ngn: 'någon', ngt: 'något' },
-  expansionRules: [DOTTED_TIME_RULE, [/(?<=\d):[ae]\b/g, 'º']],
+  expansionRules: [DOTTED_TIME_RULE, [ORDINAL_SUFFIX_PATTERN, 'º']],
   wordVariants: {
     mej: 'mig',
     dej: 'dig',

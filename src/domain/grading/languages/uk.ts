@@ -1,6 +1,8 @@
 import type { LanguageRules } from './languageRules';
 import { STRESS_MARK_PATTERN } from './sharedRules';
 
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-(?:ий|ій|ша|га|тя|та|ше|ге|те|го|му|[йаяеє])(?![а-яіїє])/g;
+
 export const UKRAINIAN_RULES: LanguageRules = {
   correctPhrase: 'Правильно',
   commands: {
@@ -17,7 +19,7 @@ export const UKRAINIAN_RULES: LanguageRules = {
   replyWords: 'так, ні',
   genderEndings: 'ий/а, ій/я, ий/е, /ка',
   spellingRules: [[STRESS_MARK_PATTERN, '']],
-  expansionRules: [[/(?<=\d)-(?:ий|ій|ша|га|тя|та|ше|ге|те|го|му|[йаяеє])(?![а-яіїє])/g, 'º']],
+  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
   wordVariants: { у: 'в', й: 'і', учитель: 'вчитель', уже: 'вже', усе: 'все', учора: 'вчора' },
   negations: 'не, ні, немає, нема, без, ані',
   negationPrefixes: 'не, ні, без, проти',

@@ -38,6 +38,7 @@ export const VIETNAMESE_RULES: LanguageRules = {
   opposites: 'trên/dưới, trong/ngoài, nội/ngoại, trước/sau, tăng/giảm/hạ, cao/thấp, trái/phải',
   cardinals: { 4: 'tư', 24: 'hai mươi bốn', 1000: 'ngàn', 1000000000: 'tỉ' },
   numberConnectors: 'linh, lẻ',
+  multiples: 'rưỡi',
   units: {
     g: 'gam, gram',
     kg: 'ký, cân',

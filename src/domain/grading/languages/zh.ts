@@ -42,6 +42,7 @@ export const CHINESE_RULES: LanguageRules = {
   hasDecimalPoint: true,
   cardinals: { 1: '幺' },
   numberConnectors: '零',
+  multiples: '半, 双',
   units: {
     g: '克',
     kg: '公斤',

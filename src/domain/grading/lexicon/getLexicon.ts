@@ -43,7 +43,7 @@ function createNegationPattern(rules: LanguageRules): RegExp {
   const words = createAlternation(foldTermLists([rules.negations], rules));
   const prefixes = createAlternation(foldTermLists([rules.negationPrefixes], rules));
   // A stem must follow, because "a", "in" and "de" are also words.
-  const sharedPrefixes = `${createAlternation(splitTerms(SHARED_NEGATION_PREFIXES))}+(?=\\S{4})`;
+  const sharedPrefixes = `${createAlternation(splitTerms(SHARED_NEGATION_PREFIXES))}+(?=\\S{3})`;
   const affixes = createAlternation(foldTermLists([rules.negationAffixes], rules));
   return new RegExp(`(?<=^| )(?:${words}(?= |$)|${prefixes}+|${sharedPrefixes})|${affixes}`, 'g');
 }

@@ -7,10 +7,15 @@ import { isNumberToken } from '../quantities/readTokens';
 import type { NormalizedText } from '../text/normalizeText';
 
 const NUMBER_SIGN_OR_UNIT_PATTERN = /[\d+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢#♯♭]|^(?:[kdcmμ][glm]|h|min)$/;
+const CLOCK_TIME_PATTERN = /\d+:\d+/g;
 const SINGLE_LETTER_PATTERN = /^[a-zα-ωа-я]$/;
 
 function listQuantityValues({ values }: NormalizedText): string[] {
   return values.filter((value) => NUMBER_SIGN_OR_UNIT_PATTERN.test(value));
+}
+
+function listClockTimes({ valueKeys }: NormalizedText): string[] {
+  return [...new Set(valueKeys.join(' ').match(CLOCK_TIME_PATTERN))];
 }
 
 function countOrdinals({ tokens }: NormalizedText): number {
@@ -68,6 +73,7 @@ function hasOtherLetter(expected: NormalizedText, response: NormalizedText): boo
 export function hasOtherQuantity(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
   return (
     !isSameSequence(listQuantityValues(expected), listQuantityValues(response)) ||
+    !isSameSequence(listClockTimes(expected), listClockTimes(response)) ||
     hasOtherNumberForm(expected, response) ||
     hasOtherOrdinal(expected, response) ||
     hasOtherCountedWord(expected, response, lexicon) ||

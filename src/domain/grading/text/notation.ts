@@ -23,10 +23,12 @@ const NOTATION_RULES: ReplacementRule[] = [
   [MULTIPLICATION_PATTERN, '×'],
 ];
 
-/** Matches I to XXXIX. A single letter at the start, or a lowercase "vi", is more likely a word. */
-const ROMAN_NUMERAL_PATTERN = /(?:(?<= )[IVX]+|^[IVX]{2,}|(?<= )x*v?iii?)(?=(?:e|er|ème)?(?:$|[ .,;:!?]))/g;
+/** Matches I to LXXXIX. A single letter at the start, or a lowercase "vi", is more likely a word. */
+const ROMAN_NUMERAL_PATTERN = /(?:(?<=^| )[IVXL]{2,}|(?<= )[IVX]|(?<= )x*v?iii?)(?=(?:e|er|ème)?(?:$|[ .,;:!?]))/g;
 const ROMAN_ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
-const ROMAN_NUMERALS = ['', 'X', 'XX', 'XXX'].flatMap((tens) => ROMAN_ONES.map((ones) => tens + ones));
+const ROMAN_NUMERALS = ['', 'X', 'XX', 'XXX', 'XL', 'L', 'LX', 'LXX', 'LXXX'].flatMap((tens) =>
+  ROMAN_ONES.map((ones) => tens + ones),
+);
 
 /** Protects what folding would lose: "10²" would become "102", and a minus sign would pass for a hyphen. */
 export function markNotation(text: string): string {

@@ -5,10 +5,9 @@ const SPACED_THOUSANDS_PATTERN = /(?<![\d.,:/])[1-9]\d{0,2}(?:[ ']\d{3})+(?!\d)/
 const NON_DIGIT_PATTERN = /\D/g;
 const BARE_DECIMAL_PATTERN = /(?<=^|[\s−])[.,]\d/g;
 const DIVISION_PATTERN = /[⁄∕÷]/g;
-const NUMBER_SOURCE = '\\d+(?:[.,]\\d+)*[º.]?';
-const WORD_SOURCE = "[\\p{L}\\p{M}]+(?:'[\\p{L}\\p{M}]+)*";
-const SYMBOL_SOURCE = '[+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢&#♯♭]|(?<=\\d):(?=\\d)';
-const TOKEN_PATTERN = new RegExp(`${NUMBER_SOURCE}|${WORD_SOURCE}|${SYMBOL_SOURCE}`, 'gu');
+/** Matches a number, a word with its inner apostrophes, a symbol, or the colon of a time or ratio. */
+const TOKEN_PATTERN =
+  /\d+(?:[.,]\d+)*[º.]?|[\p{L}\p{M}]+(?:'[\p{L}\p{M}]+)*|[+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢&#♯♭]|(?<=\d):(?=\d)/gu;
 
 const SEPARATED_DIGITS_PATTERN = /^(\d+[.,][\d.,]*\d)[º.]?$/;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?:\.\d+)?$/;

@@ -7,7 +7,7 @@ export function splitTerms(termList: TermList | undefined): string[] {
   return termList ? termList.split(', ') : [];
 }
 
-export function escapeRegExp(text: string): string {
+function escapeRegExp(text: string): string {
   return text.replace(SYNTAX_CHARACTER_PATTERN, '\\$&');
 }
 
