@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { LANGUAGE_CODES } from '../languages/languages';
 
 export const MAX_LIST_NAME_LENGTH = 80;
+/** Also the row limit of an import, so that every list can be shared. */
+export const MAX_LIST_PAIR_COUNT = 5000;
 
 export const DIRECTIONS = ['AB', 'BA', 'MIXED'] as const;
 export type Direction = (typeof DIRECTIONS)[number];

@@ -1,3 +1,5 @@
 export interface Clock {
   getCurrentTime(): Date;
 }
+
+export const SYSTEM_CLOCK: Clock = { getCurrentTime: () => new Date() };

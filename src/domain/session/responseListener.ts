@@ -1,0 +1,83 @@
+import { classifyTranscripts } from '../grading/classifyTranscripts';
+import { parseCardText } from '../grading/parseCardText';
+import type { AudioSession } from '../speech/audioSession';
+import { selectRecognitionLocale, type VoicePreferences } from '../speech/selectVoice';
+import type { RecognitionFailure, SpeechRecognizer } from '../speech/speechRecognizer';
+import { waitForDelay, type Timer } from '../time/timer';
+
+import { PauseError, type PauseReason } from './pauseReason';
+import { recognizeUtterance, type UtteranceOptions, type UtteranceResult } from './recognizeUtterance';
+import type { SideContext } from './sessionItem';
+
+/** With the listening tone, this keeps the end of the prompt out of the recording. */
+const PROMPT_GAP_MS = 150;
+const RETRY_DELAY_MS = 500;
+
+const PAUSE_REASON_BY_FAILURE: Record<RecognitionFailure, PauseReason> = {
+  transient: 'recognition-failed',
+  interrupted: 'interruption',
+  'microphone-unavailable': 'microphone-unavailable',
+  'permission-denied': 'microphone-denied',
+  'service-unavailable': 'recognition-unavailable',
+};
+
+interface ExpectedResponse extends SideContext {
+  expectedAnswers: string[];
+}
+
+export interface ResponseListener {
+  /** Returns the transcripts, which are empty after silence. Retries a failure once, then throws a PauseError. */
+  listenForResponse(expected: ExpectedResponse, signal: AbortSignal): Promise<string[]>;
+}
+
+interface ResponseListenerDependencies {
+  speechRecognizer: SpeechRecognizer;
+  audioSession: AudioSession;
+  timer: Timer;
+  voicePreferences: VoicePreferences;
+  /** Read for each request, because the user can give or revoke consent while the session is paused. */
+  isOnlineAllowed(): Promise<boolean>;
+  onProgress: UtteranceOptions['onProgress'];
+}
+
+export function createResponseListener(dependencies: ResponseListenerDependencies): ResponseListener {
+  const { audioSession, timer, voicePreferences, isOnlineAllowed, onProgress } = dependencies;
+  let focusRecovery = Promise.resolve();
+
+  async function recognizeResponse(expected: ExpectedResponse, signal: AbortSignal): Promise<UtteranceResult> {
+    const options: UtteranceOptions = {
+      request: {
+        locale: selectRecognitionLocale(voicePreferences, expected.language),
+        isOnline: await isOnlineAllowed(),
+        contextualPhrases: expected.expectedAnswers.flatMap((answer) => parseCardText(answer, expected).acceptedForms),
+      },
+      classify: (transcripts) => classifyTranscripts({ ...expected, transcripts }),
+      onProgress,
+    };
+    await focusRecovery;
+    await waitForDelay(timer, PROMPT_GAP_MS, signal);
+    await audioSession.playTone('listening');
+    audioSession.beginListening();
+    try {
+      return await recognizeUtterance(dependencies, options, signal);
+    } finally {
+      focusRecovery = audioSession.endListening();
+    }
+  }
+
+  return {
+    async listenForResponse(expected, signal) {
+      let result = await recognizeResponse(expected, signal);
+      if (result.kind === 'failed' && result.failure !== 'interrupted') {
+        await waitForDelay(timer, RETRY_DELAY_MS, signal);
+        result = await recognizeResponse(expected, signal);
+      }
+      if (result.kind === 'failed') throw new PauseError(PAUSE_REASON_BY_FAILURE[result.failure]);
+
+      // A call during listening shows only as audio focus that does not return. An exact match is right regardless.
+      if (!result.isExactMatch) await focusRecovery;
+      signal.throwIfAborted();
+      return result.transcripts;
+    },
+  };
+}
