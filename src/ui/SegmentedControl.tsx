@@ -1,0 +1,56 @@
+import { selectionAsync } from 'expo-haptics';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from './layout';
+import { Text } from './Text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: { value: Value; label: string; isDisabled?: boolean }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({ label, segments, selectedValue, onSelect }: SegmentedControlProps<Value>) {
+  const colors = useColors();
+
+  function handleSelect(value: Value) {
+    void selectionAsync();
+    onSelect(value);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.track }]}>
+      {segments.map((segment) => {
+        const isSelected = segment.value === selectedValue;
+        return (
+          <Touchable
+            key={segment.label}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={segment.isDisabled}
+            onPress={() => handleSelect(segment.value)}
+            style={[layout.centered, styles.segment, isSelected && { backgroundColor: colors.surface }]}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'textMuted'}
+              isCentered
+              style={segment.isDisabled && styles.disabled}
+            >
+              {segment.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.tile + 3 },
+  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs, borderRadius: RADIUS.tile },
+  disabled: { opacity: 0.5 },
+});
