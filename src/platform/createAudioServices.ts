@@ -8,6 +8,11 @@ import { AppState, Platform } from 'react-native';
 import backgroundService from 'react-native-background-actions';
 import { createWorkletRuntime, scheduleOnRN, scheduleOnRuntime } from 'react-native-worklets';
 
+import type { AudioSession } from '../domain/speech/audioSession';
+import type { SpeechRecognizer } from '../domain/speech/speechRecognizer';
+import type { SpeechSynthesizer } from '../domain/speech/speechSynthesizer';
+import type { Timer } from '../domain/time/timer';
+
 import { createAudioSession } from './audio/createAudioSession';
 import { createSpeechRecognizer } from './speech/createSpeechRecognizer';
 import { createSpeechSynthesizer } from './speech/createSpeechSynthesizer';
@@ -15,10 +20,6 @@ import type { DevicePlatform } from './speech/devicePlatform';
 import { recoverSpeechEngine } from './speech/recoverSpeechEngine';
 import { callWithTimeout } from './timer/callWithTimeout';
 import { createWorkletTimer } from './timer/createWorkletTimer';
-import type { AudioSession } from '../domain/speech/audioSession';
-import type { SpeechRecognizer } from '../domain/speech/speechRecognizer';
-import type { SpeechSynthesizer } from '../domain/speech/speechSynthesizer';
-import type { Timer } from '../domain/time/timer';
 
 interface AudioServices {
   timer: Timer;

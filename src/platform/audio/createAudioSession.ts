@@ -1,10 +1,11 @@
 import type { AudioMode } from 'expo-audio';
 
-import type { AudioDependencies } from './audioDependencies';
-import { createPlaybackController, type PlaybackController } from './createPlaybackController';
 import type { AudioActivationResult, AudioSession } from '../../domain/speech/audioSession';
 import { deleteRecognitionFiles } from '../speech/deleteRecognitionFiles';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import type { AudioDependencies } from './audioDependencies';
+import { createPlaybackController, type PlaybackController } from './createPlaybackController';
 
 // expo-audio resets each omitted field, so both modes name every field.
 const IDLE_AUDIO_MODE: AudioMode = {

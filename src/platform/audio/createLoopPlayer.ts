@@ -1,9 +1,10 @@
 import type { AudioPlayer } from 'expo-audio';
 
-import type { AudioDependencies } from './audioDependencies';
 import type { AudioSessionOptions } from '../../domain/speech/audioSession';
 import { awaitWithTimeout } from '../../domain/time/timer';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import type { AudioDependencies } from './audioDependencies';
 
 /** No method throws or rejects. */
 interface LoopPlayer {

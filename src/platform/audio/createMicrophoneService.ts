@@ -1,8 +1,9 @@
-import type { AudioDependencies } from './audioDependencies';
-import type { BackgroundMicrophone } from './backgroundMicrophone';
 import type { AudioSessionOptions } from '../../domain/speech/audioSession';
 import { waitForDelay } from '../../domain/time/timer';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import type { AudioDependencies } from './audioDependencies';
+import type { BackgroundMicrophone } from './backgroundMicrophone';
 
 // The service holds a wake lock.
 const RELEASE_DELAY_MS = 10 * 60_000;

@@ -1,8 +1,9 @@
 import type { AudioStream } from 'expo-audio';
 
+import { callWithTimeout } from '../timer/callWithTimeout';
+
 import type { AudioDependencies } from './audioDependencies';
 import type { BackgroundMicrophone } from './backgroundMicrophone';
-import { callWithTimeout } from '../timer/callWithTimeout';
 
 // The stream keeps the system's microphone indicator on.
 const RELEASE_DELAY_MS = 2 * 60_000;

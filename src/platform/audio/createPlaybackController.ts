@@ -1,10 +1,3 @@
-import type { AudioDependencies } from './audioDependencies';
-import type { BackgroundMicrophone } from './backgroundMicrophone';
-import { createLoopPlayer } from './createLoopPlayer';
-import { createMicrophoneService } from './createMicrophoneService';
-import { createMicrophoneStream } from './createMicrophoneStream';
-import { createTonePlayer } from './createTonePlayer';
-import { watchRecognizerStartup, type RecognizerStartupWatcher } from './watchRecognizerStartup';
 import type {
   AudioActivationResult,
   AudioSessionListener,
@@ -12,6 +5,14 @@ import type {
   Tone,
 } from '../../domain/speech/audioSession';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import type { AudioDependencies } from './audioDependencies';
+import type { BackgroundMicrophone } from './backgroundMicrophone';
+import { createLoopPlayer } from './createLoopPlayer';
+import { createMicrophoneService } from './createMicrophoneService';
+import { createMicrophoneStream } from './createMicrophoneStream';
+import { createTonePlayer } from './createTonePlayer';
+import { watchRecognizerStartup, type RecognizerStartupWatcher } from './watchRecognizerStartup';
 
 /** The players and the microphone of one activation. Calls of `load`, `start` and `release` must not overlap. */
 export interface PlaybackController {

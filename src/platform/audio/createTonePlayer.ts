@@ -1,8 +1,9 @@
 import type { AudioPlayer } from 'expo-audio';
 
-import type { AudioDependencies } from './audioDependencies';
 import type { Tone } from '../../domain/speech/audioSession';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import type { AudioDependencies } from './audioDependencies';
 
 /** No method rejects: a session continues without its tones. */
 interface TonePlayer {

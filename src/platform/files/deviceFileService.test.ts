@@ -1,5 +1,6 @@
-import { createDeviceFileService } from './deviceFileService';
 import { createFileSystemDouble } from '../../../test/support/fileSystemDouble';
+
+import { createDeviceFileService } from './deviceFileService';
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const PICKER_COPY_URI = 'file:///var/app/Caches/DocumentPicker/3f2a.csv';

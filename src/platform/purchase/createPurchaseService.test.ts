@@ -1,7 +1,8 @@
-import { createPurchaseService } from './createPurchaseService';
 import { publicKey, receipt } from '../../../test/fixtures/receipt-v1.json';
 import { createManualTimer } from '../../../test/support/manualTimer';
 import { waitForDelay } from '../../domain/time/timer';
+
+import { createPurchaseService } from './createPurchaseService';
 
 const REFERENCE = '7K3MQ0ZD1XV8HW4TB9RC';
 const OPEN_STATUS = { kind: 'open', paymentUrl: 'https://payment.invalid/1', declineReason: null };

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
-import { createCheckoutClient, type CheckoutClientOptions } from './checkoutClient';
 import { PURCHASE_RETURN_URL } from '../../domain/purchase/checkoutProtocol';
 import type { PurchaseService } from '../../domain/purchase/purchaseService';
 import { receiptKeySchema } from '../../domain/purchase/receipt';
 import { generateReference } from '../../domain/purchase/reference';
+
+import { createCheckoutClient, type CheckoutClientOptions } from './checkoutClient';
 
 /** The subset of expo-web-browser that the service calls. */
 interface WebBrowserModule {

@@ -1,9 +1,10 @@
-import { isAndroid12OrOlder } from './devicePlatform';
-import type { RecognizerDependencies } from './recognizerDependencies';
 import { getPrimarySubtag } from '../../domain/languages/languageTags';
 import type { ModelDownloadResult, RecognitionRequest, RecognitionSupport } from '../../domain/speech/speechRecognizer';
 import { awaitWithTimeout } from '../../domain/time/timer';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import { isAndroid12OrOlder } from './devicePlatform';
+import type { RecognizerDependencies } from './recognizerDependencies';
 
 export interface RecognitionModel {
   /** The tag as the recognizer spells it, for example "cmn-Hans-CN". */

@@ -1,7 +1,8 @@
+import type { SpeechRecognizer } from '../../domain/speech/speechRecognizer';
+
 import { createModelCatalog } from './createModelCatalog';
 import type { RecognizerDependencies } from './recognizerDependencies';
 import { startContinuousRecognition, type ContinuousRecognition } from './startContinuousRecognition';
-import type { SpeechRecognizer } from '../../domain/speech/speechRecognizer';
 
 /** Create one recognizer per `recognitionModule`: the module runs one request at a time. */
 export function createSpeechRecognizer(dependencies: RecognizerDependencies): SpeechRecognizer {

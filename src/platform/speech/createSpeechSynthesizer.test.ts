@@ -1,6 +1,7 @@
-import { createSpeechSynthesizer } from './createSpeechSynthesizer';
 import { ANDROID_13, createLockedPhoneTimer, IOS } from '../../../test/support/doubles/lockedPhone';
 import { createSpeechModuleDouble } from '../../../test/support/doubles/speechModuleDouble';
+
+import { createSpeechSynthesizer } from './createSpeechSynthesizer';
 
 const GERMAN_VOICE = { identifier: 'de-de-x-deb-local', name: 'Anna', locale: 'de-DE' };
 

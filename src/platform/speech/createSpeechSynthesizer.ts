@@ -1,10 +1,11 @@
 import type * as Speech from 'expo-speech';
 
-import type { DevicePlatform } from './devicePlatform';
-import { rankVoices } from './rankVoices';
 import type { SpeechSynthesizer, Utterance } from '../../domain/speech/speechSynthesizer';
 import { waitForDelay, type Timer } from '../../domain/time/timer';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import type { DevicePlatform } from './devicePlatform';
+import { rankVoices } from './rankVoices';
 
 interface SynthesizerDependencies {
   speechModule: Pick<typeof Speech, 'getAvailableVoicesAsync' | 'speak' | 'stop'>;

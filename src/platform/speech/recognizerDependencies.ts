@@ -1,7 +1,8 @@
 import type { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
-import type { DevicePlatform } from './devicePlatform';
 import type { Timer } from '../../domain/time/timer';
+
+import type { DevicePlatform } from './devicePlatform';
 
 export type RecognitionModule = typeof ExpoSpeechRecognitionModule;
 

@@ -1,6 +1,7 @@
-import { recoverSpeechEngine } from './recoverSpeechEngine';
 import { ANDROID_13, createLockedPhoneTimer } from '../../../test/support/doubles/lockedPhone';
 import { createSpeechModuleDouble } from '../../../test/support/doubles/speechModuleDouble';
+
+import { recoverSpeechEngine } from './recoverSpeechEngine';
 
 test.each([
   ['rejects the voice query', 1, ['reject']],

@@ -1,14 +1,15 @@
-import type { ModelCatalog, RecognitionModel } from './createModelCatalog';
-import { createRecognitionOptions } from './createRecognitionOptions';
-import { joinTranscripts } from './joinTranscripts';
-import type { RecognizerDependencies } from './recognizerDependencies';
-import { startNativeRequest, type NativeRequest } from './startNativeRequest';
 import type {
   Recognition,
   RecognitionFailure,
   RecognitionListener,
   RecognitionRequest,
 } from '../../domain/speech/speechRecognizer';
+
+import type { ModelCatalog, RecognitionModel } from './createModelCatalog';
+import { createRecognitionOptions } from './createRecognitionOptions';
+import { joinTranscripts } from './joinTranscripts';
+import type { RecognizerDependencies } from './recognizerDependencies';
+import { startNativeRequest, type NativeRequest } from './startNativeRequest';
 
 interface RecognitionContext extends RecognizerDependencies {
   modelCatalog: ModelCatalog;

@@ -5,9 +5,10 @@ import type {
   ExpoSpeechRecognitionResultEvent,
 } from 'expo-speech-recognition';
 
-import type { RecognizerDependencies } from './recognizerDependencies';
 import type { RecognitionFailure } from '../../domain/speech/speechRecognizer';
 import { callWithTimeout } from '../timer/callWithTimeout';
+
+import type { RecognizerDependencies } from './recognizerDependencies';
 
 /** 'ended-prematurely' is an end within MIN_CAPTURE_DURATION_MS without a result. iOS can drop the error event. */
 type NativeRequestOutcome = 'ended' | 'ended-prematurely' | RecognitionFailure;

@@ -1,5 +1,6 @@
-import { createWorkletTimer } from './createWorkletTimer';
 import { createLockedPhoneTimer } from '../../../test/support/doubles/lockedPhone';
+
+import { createWorkletTimer } from './createWorkletTimer';
 
 /** `setTimeout` fires only if it is called inside `scheduleOnRuntime`. */
 function createFixture() {

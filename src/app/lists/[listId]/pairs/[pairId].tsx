@@ -1,0 +1,1 @@
+export { PairEditorScreen as default } from '../../../../features/lists/PairEditorScreen';

@@ -1,0 +1,1 @@
+export { ModePickerScreen as default } from '../../../features/modePicker/ModePickerScreen';

@@ -1,0 +1,1 @@
+export { RestorePurchaseScreen as default } from '../features/upgrade/RestorePurchaseScreen';

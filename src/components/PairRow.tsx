@@ -1,0 +1,74 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout';
+import { SerifText } from '../ui/SerifText';
+import { Text } from '../ui/Text';
+import { SPACING, useColors } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+interface PairRowProps {
+  title: string;
+  subtitle: string;
+  /** A third line, in the interface language. */
+  remark?: string;
+  onListen: () => void;
+  onPress?: () => void;
+  /** Shown before the Listen button. */
+  children?: ReactNode;
+}
+
+export function PairRow({ title, subtitle, remark, onListen, onPress, children }: PairRowProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const texts = (
+    <>
+      <SerifText style={styles.text}>{title}</SerifText>
+      <Text variant="caption" color="textMuted" style={[styles.text, styles.subtitle]}>
+        {subtitle}
+      </Text>
+      {remark !== undefined && (
+        <Text variant="caption" color="error" style={styles.text}>
+          {remark}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <View style={[layout.row, styles.row, { backgroundColor: colors.surface }]}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.texts}>
+          {texts}
+        </Touchable>
+      ) : (
+        <View style={styles.texts}>{texts}</View>
+      )}
+      {children}
+      <IconButton
+        label={t('common.listenTo', { text: title })}
+        icon={Volume2}
+        color="textMuted"
+        background={null}
+        onPress={onListen}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingRight: SPACING.xs },
+  texts: {
+    flex: 1,
+    alignItems: 'flex-start',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+  text: { maxWidth: '100%' },
+  // Tall enough for the marks of Arabic, Thai and the Indic scripts.
+  subtitle: { lineHeight: 22 },
+});

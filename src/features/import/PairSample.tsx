@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PairDraft } from '../../domain/lists/pair';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
+import { RowGroup } from '../../ui/RowGroup';
+import { SerifText } from '../../ui/SerifText';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+
+const INITIAL_PAIR_COUNT = 5;
+const PAIR_COUNT_STEP = 50;
+
+export function PairSample({ pairs }: { pairs: PairDraft[] }) {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_PAIR_COUNT);
+  if (pairs.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {pairs.slice(0, visibleCount).map(({ a, b, note }, pairIndex) => (
+        <View key={pairIndex} style={styles.row}>
+          <View style={layout.columns}>
+            <SerifText fontSize={17} numberOfLines={3} style={layout.fill}>
+              {a}
+            </SerifText>
+            <SerifText fontSize={17} numberOfLines={3} color="textMuted" style={layout.fill}>
+              {b}
+            </SerifText>
+          </View>
+          {note !== null && (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {note}
+            </Text>
+          )}
+        </View>
+      ))}
+      {pairs.length > visibleCount && (
+        <View style={layout.centered}>
+          <Button
+            label={t('import.showMorePairs')}
+            variant="text"
+            isCompact
+            onPress={() => setVisibleCount(visibleCount + PAIR_COUNT_STEP)}
+          />
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: 13 },
+});

@@ -1,0 +1,22 @@
+import { getLocales } from 'expo-localization';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import type { Services } from '../services';
+
+import { AppRoot } from './AppRoot';
+
+const routeContext = require.context('../app');
+
+/** Returns the root component. `createServices` is called at each mount and at each retry of a failed launch. */
+export function createApp(createServices: () => Promise<Services>) {
+  void preventAutoHideAsync();
+
+  return function App() {
+    return (
+      <AppRoot createServices={createServices} deviceLocales={getLocales().map(({ languageTag }) => languageTag)}>
+        <ExpoRoot context={routeContext} />
+      </AppRoot>
+    );
+  };
+}
