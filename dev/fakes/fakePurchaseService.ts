@@ -1,9 +1,10 @@
-import { DEV_RECEIPT_SIGNING_KEY } from './devReceiptKeys';
 import type { PurchaseStatus } from '../../src/domain/purchase/checkoutProtocol';
 import type { PurchaseService, RequestFailure } from '../../src/domain/purchase/purchaseService';
 import { signReceipt } from '../../src/domain/purchase/receipt';
 import { generateReference } from '../../src/domain/purchase/reference';
 import { waitForDelay, type Timer } from '../../src/domain/time/timer';
+
+import { DEV_RECEIPT_SIGNING_KEY } from './devReceiptKeys';
 
 export const FAKE_PURCHASE_OUTCOMES = [
   'paid',
