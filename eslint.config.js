@@ -1,22 +1,27 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
-const expoConfig = require('eslint-config-expo/flat');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const FORBIDDEN_IMPORTS_BY_LAYER = {
-  domain: ['app', 'features', 'queries', 'ui', 'i18n', 'database', 'platform'],
-  database: ['app', 'features', 'queries', 'ui', 'i18n', 'platform'],
-  platform: ['app', 'features', 'queries', 'ui', 'i18n'],
-  i18n: ['app', 'features', 'queries', 'ui', 'database', 'platform'],
-  ui: ['app', 'features', 'queries', 'domain', 'database', 'platform'],
-  queries: ['app', 'features', 'platform'],
-  features: ['app', 'platform'],
+const ALLOWED_IMPORTS_BY_LAYER = {
+  domain: [],
+  ui: [],
+  database: ['domain'],
+  i18n: ['domain'],
+  platform: ['domain', 'services.ts'],
+  queries: ['domain', 'services.ts', 'database', 'i18n', 'ui'],
+  components: ['domain', 'services.ts', 'database', 'i18n', 'ui', 'queries'],
+  launch: ['domain', 'services.ts', 'database', 'i18n', 'ui', 'queries'],
+  features: ['domain', 'services.ts', 'database', 'i18n', 'ui', 'queries', 'components'],
+  app: ['components', 'features'],
 };
 
-const layerZones = Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbiddenLayers]) => ({
+const layerZones = Object.entries(ALLOWED_IMPORTS_BY_LAYER).map(([layer, allowedImports]) => ({
   target: `src/${layer}`,
-  from: forbiddenLayers.map((forbiddenLayer) => `src/${forbiddenLayer}`),
+  from: 'src',
+  except: [layer, ...allowedImports].map((name) => `./${name}`),
 }));
 
 const featureZones = readdirSync(path.join(__dirname, 'src/features')).map((feature) => ({
@@ -62,7 +67,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external']],
+          groups: ['builtin', 'external', 'parent', 'sibling'],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
@@ -100,6 +105,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE }],
     },
+  },
+  {
+    files: ['src/{domain,database}/**/*.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo)' }] }] },
   },
   { files: TEST_FILES, rules: { 'import/no-restricted-paths': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },

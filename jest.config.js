@@ -10,6 +10,8 @@ const ESM_PACKAGES = [
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',
+  'fast-check',
+  'pure-rand',
 ];
 
 const transformIgnorePatterns = [
@@ -34,8 +36,8 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: [
-      '<rootDir>/src/{features,i18n,platform,queries,ui}/**/*.test.{ts,tsx}',
-      '<rootDir>/test/acceptance/**/*.test.{ts,tsx}',
+      '<rootDir>/src/{components,features,i18n,launch,platform,queries,ui}/**/*.test.{ts,tsx}',
+      '<rootDir>/test/{acceptance,screens}/**/*.test.{ts,tsx}',
     ],
     setupFiles: ['<rootDir>/test/setup.ts'],
     // lucide-react-native resolves to .mjs, which the preset does not transform.

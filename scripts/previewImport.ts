@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import type { ImportError } from '../src/domain/import/importError';
 import { buildImportPreview, type ImportOptions } from '../src/domain/import/importPreview';
 import { readImportSource } from '../src/domain/import/importSource';
-import { deserializeWithSqlJs } from '../test/support/sqlJsDeserializer';
+import { openSqlJsConnection } from '../test/support/sqlJsConnection';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--columns=A,B[,NOTE]] [--delimiter=TEXT]';
 const COLUMN_LIST_PATTERN = /^\d+,\d+(,\d+)?$/;
@@ -30,7 +30,7 @@ function printError({ kind, ...details }: ImportError | { kind: 'backup' }): voi
 async function printPreview(): Promise<void> {
   const { filePath, overrides } = parseCommandLine();
   const file = { bytes: await readFile(filePath), fileName: basename(filePath) };
-  const result = await readImportSource(file, { deserializeDatabase: deserializeWithSqlJs });
+  const result = await readImportSource(file, { deserializeDatabase: openSqlJsConnection });
   if (result.kind !== 'source') return printError(result);
 
   const preview = buildImportPreview(result.source, overrides);

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { formatRows } from './tableRows';
 import { AFFIX_MARKER, convertToHiragana, STEM_MARKER } from '../../src/domain/grading/text/kana';
+
+import { formatRows } from './tableRows';
 
 interface DictionaryEntry {
   headword: string;

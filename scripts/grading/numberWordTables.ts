@@ -1,6 +1,7 @@
+import { LANGUAGE_CODES, type LanguageCode } from '../../src/domain/languages/languages';
+
 import { readRuleSets, spellNumber } from './spellNumber';
 import { formatRows } from './tableRows';
-import { LANGUAGE_CODES, type LanguageCode } from '../../src/domain/languages/languages';
 
 type Entry = readonly [value: number, word: string];
 type Speller = (value: number) => string[];

@@ -1,9 +1,10 @@
 import type { FastifyInstance } from 'fastify';
 
-import { PAYMENT_PAGE_PATH, type FakeGateway } from './fakeGateway';
 import { formatProPrice } from '../../src/domain/purchase/price';
 import { sendHtmlPage } from '../src/htmlPage';
 import { RETURN_PATH } from '../src/routes';
+
+import { PAYMENT_PAGE_PATH, type FakeGateway } from './fakeGateway';
 
 const DECLINE_REASON = 'Your card has insufficient funds.';
 

@@ -1,10 +1,11 @@
-import { createFakeGateway } from './fakeGateway';
-import { registerFakePaymentPage } from './fakePaymentPage';
-import { getLocalDatabaseUrl } from './localDatabase';
 import { DEV_RECEIPT_PUBLIC_KEY, DEV_RECEIPT_SIGNING_KEY } from '../../dev/fakes/devReceiptKeys';
 import { createServer } from '../src/createServer';
 import { closeOnSignal, exitWithStartupError } from '../src/lifecycle';
 import { DEFAULT_PORT, DEFAULT_RATE_LIMIT_PER_MINUTE } from '../src/settings';
+
+import { createFakeGateway } from './fakeGateway';
+import { registerFakePaymentPage } from './fakePaymentPage';
+import { getLocalDatabaseUrl } from './localDatabase';
 
 async function startDevServer(): Promise<void> {
   const host = process.env.HOST || '127.0.0.1';

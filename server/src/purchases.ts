@@ -2,10 +2,11 @@ import { hash } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import type { Database } from './database';
-import type { PaymentGateway } from './paymentGateway';
 import type { PurchaseStatus } from '../../src/domain/purchase/checkoutProtocol';
 import { signReceipt } from '../../src/domain/purchase/receipt';
+
+import type { Database } from './database';
+import type { PaymentGateway } from './paymentGateway';
 
 export interface PurchaseContext {
   database: Database;

@@ -2,9 +2,6 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 
-import { sendHtmlPage } from './htmlPage';
-import { getPurchaseStatus, startCheckout, type PurchaseContext } from './purchases';
-import { INVALID_REQUEST, KEY_MISMATCH } from './refusals';
 import {
   CHECKOUT_PATH,
   checkoutRequestSchema,
@@ -13,6 +10,10 @@ import {
   restoreRequestSchema,
 } from '../../src/domain/purchase/checkoutProtocol';
 import { derivePublicKey } from '../../src/domain/purchase/receipt';
+
+import { sendHtmlPage } from './htmlPage';
+import { getPurchaseStatus, startCheckout, type PurchaseContext } from './purchases';
+import { INVALID_REQUEST, KEY_MISMATCH } from './refusals';
 
 export const RETURN_PATH = '/return';
 

@@ -1,7 +1,8 @@
 import Stripe from 'stripe';
 
-import type { PaymentGateway, PaymentStatus } from './paymentGateway';
 import { PRO_PRICE } from '../../src/domain/purchase/price';
+
+import type { PaymentGateway, PaymentStatus } from './paymentGateway';
 
 /** Leaves time for a retry within the app's request timeout of 15 s. The SDK's default is 80 s. */
 const STRIPE_TIMEOUT_MS = 6_000;

@@ -1,9 +1,10 @@
-import { createTestClient, startClientAndServer } from './support/testClient';
-import { REFERENCE, setLatestPaymentStatus } from './support/testServer';
 import { DEV_RECEIPT_PUBLIC_KEY, DEV_RECEIPT_SIGNING_KEY } from '../../dev/fakes/devReceiptKeys';
 import { verifyStoredReceipt } from '../../src/domain/purchase/entitlement';
 import { derivePublicKey } from '../../src/domain/purchase/receipt';
 import { formatReference } from '../../src/domain/purchase/reference';
+
+import { createTestClient, startClientAndServer } from './support/testClient';
+import { REFERENCE, setLatestPaymentStatus } from './support/testServer';
 
 describe('buying', () => {
   test('a payment sets Pro', async () => {

@@ -1,3 +1,6 @@
+import { DEV_RECEIPT_PUBLIC_KEY } from '../../dev/fakes/devReceiptKeys';
+import { verifyReceipt } from '../../src/domain/purchase/receipt';
+
 import {
   createServerWithPurchase,
   createTestServer,
@@ -5,8 +8,6 @@ import {
   postRestore,
   PUBLIC_KEY,
 } from './support/testServer';
-import { DEV_RECEIPT_PUBLIC_KEY } from '../../dev/fakes/devReceiptKeys';
-import { verifyReceipt } from '../../src/domain/purchase/receipt';
 
 const UNPAID_STATUSES = [
   { kind: 'open', paymentUrl: 'https://payment.invalid/1', declineReason: null },

@@ -4,10 +4,11 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { parseEnv } from 'node:util';
 
+import { derivePublicKey } from '../../src/domain/purchase/receipt';
+
 import { registerCleanup } from './support/cleanup';
 import { createTestDatabase } from './support/testDatabase';
 import { SIGNING_KEY } from './support/testServer';
-import { derivePublicKey } from '../../src/domain/purchase/receipt';
 
 const LOOPBACK_URL = /http:\/\/127\.0\.0\.1:\d+/;
 

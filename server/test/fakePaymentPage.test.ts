@@ -1,5 +1,6 @@
-import { createTestServer, postCheckout, postRestore } from './support/testServer';
 import { registerFakePaymentPage } from '../dev/fakePaymentPage';
+
+import { createTestServer, postCheckout, postRestore } from './support/testServer';
 
 async function createPaymentPage() {
   const { server, gateway } = await createTestServer();

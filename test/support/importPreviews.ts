@@ -1,12 +1,13 @@
-import { deserializeWithSqlJs } from './sqlJsDeserializer';
 import { buildImportPreview, type ImportOptions, type ImportPreview } from '../../src/domain/import/importPreview';
 import { readImportSource, readPastedSource, type ReadSourceResult } from '../../src/domain/import/importSource';
+
+import { openSqlJsConnection } from './sqlJsConnection';
 
 type ReadFileResult = ReadSourceResult | { kind: 'backup' };
 
 export function readFileSource(content: Uint8Array | string, fileName: string | null = null): Promise<ReadFileResult> {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return readImportSource({ bytes, fileName }, { deserializeDatabase: deserializeWithSqlJs });
+  return readImportSource({ bytes, fileName }, { deserializeDatabase: openSqlJsConnection });
 }
 
 export function previewResult(result: ReadFileResult, overrides?: Partial<ImportOptions>): ImportPreview {

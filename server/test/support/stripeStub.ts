@@ -1,8 +1,9 @@
 import { fastify } from 'fastify';
 import type Stripe from 'stripe';
 
-import { registerCleanup } from './cleanup';
 import { createStripeGateway } from '../../src/stripeGateway';
+
+import { registerCleanup } from './cleanup';
 
 const SECRET_KEY = 'sk_test_stub';
 

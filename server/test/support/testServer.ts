@@ -1,8 +1,9 @@
-import { registerCleanup } from './cleanup';
-import { createTestDatabase } from './testDatabase';
 import { derivePublicKey } from '../../../src/domain/purchase/receipt';
 import { createFakeGateway } from '../../dev/fakeGateway';
 import { createServer, type ServerOptions } from '../../src/createServer';
+
+import { registerCleanup } from './cleanup';
+import { createTestDatabase } from './testDatabase';
 
 export const SIGNING_KEY = '17'.repeat(32);
 export const PUBLIC_KEY = derivePublicKey(SIGNING_KEY);

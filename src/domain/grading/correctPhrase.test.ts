@@ -1,5 +1,6 @@
-import { getCorrectPhrase } from './correctPhrase';
 import { LANGUAGE_CODES } from '../languages/languages';
+
+import { getCorrectPhrase } from './correctPhrase';
 
 test('the English phrase is "Correct"', () => {
   expect(getCorrectPhrase('en-GB')).toBe('Correct');

@@ -1,5 +1,6 @@
-import { getLanguageRules } from './languages/getLanguageRules';
 import { findLanguageCode } from '../languages/languageTags';
+
+import { getLanguageRules } from './languages/getLanguageRules';
 
 /** Returns the spoken "Correct", or null if `language` is unsupported. */
 export function getCorrectPhrase(language: string): string | null {

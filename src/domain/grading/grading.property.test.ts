@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
+import { LANGUAGE_CODES } from '../languages/languages';
+
 import { getAnswerKeys } from './getAnswerKeys';
 import { gradeResponse } from './gradeResponse';
 import { parseCardText } from './parseCardText';
-import { LANGUAGE_CODES } from '../languages/languages';
 
 const PARAMETERS = { seed: 4, numRuns: 1000 };
 const FRAGMENTS = [...' ,;/()[]-~.?:+%\n\u200b', '1', '05', 'a', 'der', 'to ', 'sb.', 'um', 'zwei', '犬', 'いぬ', '🐶'];
@@ -16,35 +17,35 @@ const optionsArbitrary = fc.record({
   isTranslation: fc.boolean(),
 });
 
-test('the speech text of any card is right for that card', () => {
+test('the speech text of any card is right for that card', async () => {
   const property = fc.property(cardTextArbitrary, optionsArbitrary, (text, options) => {
     const transcripts = [parseCardText(text, options).speechText];
 
     expect(gradeResponse({ ...options, expectedAnswers: [text], otherAnswers: [], transcripts })).toBe('CORRECT');
   });
 
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
 
-test('the accepted forms of any card are distinct', () => {
+test('the accepted forms of any card are distinct', async () => {
   const property = fc.property(cardTextArbitrary, optionsArbitrary, (text, options) => {
     const { acceptedForms } = parseCardText(text, options);
 
     expect(acceptedForms).toEqual([...new Set(acceptedForms)]);
   });
 
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
 
-test('any card has an answer key that is not empty', () => {
+test('any card has an answer key that is not empty', async () => {
   const property = fc.property(cardTextArbitrary, optionsArbitrary, (text, options) => {
     expect(getAnswerKeys(text, options)[0]).toBeTruthy();
   });
 
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
 
-test('another dose is wrong in any language', () => {
+test('another dose is wrong in any language', async () => {
   const dosesArbitrary = fc.uniqueArray(fc.integer({ min: -20_000, max: 20_000 }), { minLength: 2, maxLength: 2 });
   const property = fc.property(dosesArbitrary, optionsArbitrary, (doses, options) => {
     const [answer, transcript] = doses.map((dose) => `Paracetamol Ibuprofen ${dose / 100} mg`);
@@ -54,5 +55,5 @@ test('another dose is wrong in any language', () => {
     );
   });
 
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });

@@ -1,6 +1,7 @@
+import { LANGUAGE_CODES } from '../languages/languages';
+
 import { gradeResponse } from './gradeResponse';
 import { getCommandPhrase } from './voiceCommands';
-import { LANGUAGE_CODES } from '../languages/languages';
 
 describe.each(['SKIP', 'REPEAT', 'PAUSE', 'STOP', 'DONT_KNOW', 'REGRADE'])('%s', (command) => {
   test.each(LANGUAGE_CODES)('the hint in %s is recognized as the command', (language) => {

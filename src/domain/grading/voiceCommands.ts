@@ -1,7 +1,8 @@
+import { findLanguageCode } from '../languages/languageTags';
+
 import { getLanguageRules } from './languages/getLanguageRules';
 import type { VoiceCommand } from './languages/languageRules';
 import { splitTerms } from './text/termLists';
-import { findLanguageCode } from '../languages/languageTags';
 
 export type { VoiceCommand };
 

@@ -1,6 +1,7 @@
-import { extractCellText } from './cellText';
 import type { LanguageCode } from '../languages/languages';
 import { MAX_LIST_NAME_LENGTH } from '../lists/list';
+
+import { extractCellText } from './cellText';
 import { profileColumns, type ColumnProfile } from './columns/profileColumns';
 import { suggestLanguage } from './columns/suggestLanguage';
 import { suggestMapping } from './columns/suggestMapping';

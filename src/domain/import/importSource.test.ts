@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
-import { readPastedSource } from './importSource';
 import { previewFile, previewResult, readFileSource } from '../../../test/support/importPreviews';
+
+import { readPastedSource } from './importSource';
 
 const SHARE_FILE = { format: 'pairs-share', version: 1, name: 'Station', langA: 'de-AT', langB: 'tlh', pairs: [] };
 

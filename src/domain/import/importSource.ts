@@ -1,13 +1,14 @@
-import { createTooManyRowsError, MAX_ROW_COUNT, MAX_TEXT_BYTES, type ImportError } from './importError';
-import type { ImportTable } from './importTable';
-import { readArchive } from './readArchive';
+import { BACKUP_SIGNATURE } from '../backup/backupFile';
 import type { DeserializeDatabase, IncomingFile } from '../files/fileService';
 import { findFileSizeError } from '../files/fileSizeLimit';
 import { parseShareFile, type ShareFile } from '../share/shareFile';
+
+import { createTooManyRowsError, MAX_ROW_COUNT, MAX_TEXT_BYTES, type ImportError } from './importError';
+import type { ImportTable } from './importTable';
+import { readArchive } from './readArchive';
 import { readTextTable } from './text/readTextTable';
 
 // Each character of a signature stands for one byte.
-const BACKUP_SIGNATURE = '{"format":"pairs-backup"';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const LEGACY_EXCEL_SIGNATURE = '\xd0\xcf\x11\xe0';
 const UNSUPPORTED_SIGNATURES = ['%PDF-', '\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'SQLite format 3\0'];

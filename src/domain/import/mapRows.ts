@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { MAX_NOTE_LENGTH, pairDraftSchema, type PairDraft } from '../lists/pair';
+
 import { containsCloze, expandCloze, isImageOcclusion } from './anki/cloze';
 import { extractCellText } from './cellText';
 import type { CellFormat, ColumnMapping, TableRow } from './importTable';

@@ -1,6 +1,7 @@
 import type { UnzipFileInfo } from 'fflate';
 
 import type { DeserializeDatabase } from '../files/fileService';
+
 import { readCollection } from './anki/readCollection';
 import { decompressZstd } from './anki/zstd';
 import { MAX_COLLECTION_BYTES, type ImportError } from './importError';

@@ -1,8 +1,9 @@
 // To check one language: npx jest --selectProjects node -t 'language pl:' -- contentFiles
-import { loadQuestionFile, loadTermFile } from './contentFiles';
-import { LANGUAGES_BY_GROUP, listTermTopics, TOPICS } from './topics';
 import { LANGUAGE_CODES } from '../languages/languages';
 import { MAX_SIDE_LENGTH } from '../lists/pair';
+
+import { loadQuestionFile, loadTermFile } from './contentFiles';
+import { LANGUAGES_BY_GROUP, listTermTopics, TOPICS } from './topics';
 
 const LATIN_LETTER_PATTERN = /\p{Script=Latin}/u;
 const CYRILLIC_LETTER_PATTERN = /\p{Script_Extensions=Cyrillic}/u;

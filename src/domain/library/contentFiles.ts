@@ -1,5 +1,6 @@
-import type { TopicId } from './topics';
 import type { LanguageCode } from '../languages/languages';
+
+import type { TopicId } from './topics';
 
 /** Each topic's terms by concept id. A concept has the same id in every language. */
 type TermFile = Partial<Record<TopicId, Record<string, string>>>;

@@ -1,9 +1,10 @@
 // To check one language: npx jest --selectProjects node -t 'language pl:' -- contentGrading
-import { loadQuestionFile, loadTermFile } from './contentFiles';
-import { LANGUAGES_BY_GROUP } from './topics';
 import { gradeResponse } from '../grading/gradeResponse';
 import { parseCardText } from '../grading/parseCardText';
 import { LANGUAGE_CODES } from '../languages/languages';
+
+import { loadQuestionFile, loadTermFile } from './contentFiles';
+import { LANGUAGES_BY_GROUP } from './topics';
 
 // Memoizes the real function. Otherwise each term is parsed once per term of its topic, which dominates the run time.
 jest.mock('../grading/cardText/normalizeAcceptedForms', () => {

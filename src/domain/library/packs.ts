@@ -1,3 +1,8 @@
+import type { LanguageCode } from '../languages/languages';
+import { findLanguageCode } from '../languages/languageTags';
+import { isTranslationList, type ListDraft } from '../lists/list';
+import type { PairDraft } from '../lists/pair';
+
 import { loadQuestionFile, loadTermFile } from './contentFiles';
 import {
   LANGUAGES_BY_GROUP,
@@ -8,10 +13,6 @@ import {
   type TopicId,
   TOPICS,
 } from './topics';
-import type { LanguageCode } from '../languages/languages';
-import { findLanguageCode } from '../languages/languageTags';
-import { isTranslationList, type ListDraft } from '../lists/list';
-import type { PairDraft } from '../lists/pair';
 
 const PACK_ID_SEPARATOR = '-';
 const FALLBACK_SUBJECT_LANGUAGE = 'en';

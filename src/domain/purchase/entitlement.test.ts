@@ -1,7 +1,8 @@
-import { redeemReceipt, verifyStoredReceipt } from './entitlement';
 import { createTestPurchaseStore } from '../../../server/test/support/testPurchaseStore';
 import { publicKey, receipt } from '../../../test/fixtures/receipt-v1.json';
 import { createManualTimer } from '../../../test/support/manualTimer';
+
+import { redeemReceipt, verifyStoredReceipt } from './entitlement';
 
 const PRO_ENTITLEMENT = { pro: true, ...receipt, purchasedAt: '2027-01-02T10:00:00.000Z', pendingReference: null };
 const FORGED_RECEIPT = { receiptId: 'ZZZZZZZZZZZZZZZZZZZZ', signature: receipt.signature };

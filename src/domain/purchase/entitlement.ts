@@ -1,8 +1,9 @@
+import type { Clock } from '../time/clock';
+
 import type { ReceiptResult } from './purchaseResults';
 import type { PurchaseStore } from './purchaseStore';
 import { verifyReceipt, type Receipt } from './receipt';
 import { parseReference } from './reference';
-import type { Clock } from '../time/clock';
 
 export interface EntitlementDependencies {
   purchaseStore: PurchaseStore;

@@ -1,8 +1,9 @@
-import { createPurchaseFlows } from './purchaseFlows';
 import { DEV_RECEIPT_PUBLIC_KEY } from '../../../dev/fakes/devReceiptKeys';
 import { createFakePurchaseService } from '../../../dev/fakes/fakePurchaseService';
 import { createTestPurchaseStore } from '../../../server/test/support/testPurchaseStore';
 import { createManualTimer } from '../../../test/support/manualTimer';
+
+import { createPurchaseFlows } from './purchaseFlows';
 
 const FIRST_REFERENCE = '11111111111111111111';
 const SECOND_REFERENCE = '22222222222222222222';

@@ -1,6 +1,7 @@
-import { derivePublicKey, signReceipt, verifyReceipt } from './receipt';
 import { DEV_RECEIPT_PUBLIC_KEY, DEV_RECEIPT_SIGNING_KEY } from '../../../dev/fakes/devReceiptKeys';
 import { publicKey, receipt } from '../../../test/fixtures/receipt-v1.json';
+
+import { derivePublicKey, signReceipt, verifyReceipt } from './receipt';
 
 test('a stored version 1 receipt verifies', () => {
   expect(verifyReceipt(receipt, publicKey)).toBe(true);

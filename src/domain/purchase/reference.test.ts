@@ -39,20 +39,20 @@ test.each([
   expect(parseReference(text)).toBeNull();
 });
 
-test('every displayed reference parses to itself', () => {
+test('every displayed reference parses to itself', async () => {
   const property = fc.property(fc.uint8Array({ minLength: 13, maxLength: 13 }), (randomBytes) => {
     const reference = generateReference(() => randomBytes);
 
     expect(parseReference(formatReference(reference))).toBe(reference);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('any text parses to a canonical reference or to null', () => {
+test('any text parses to a canonical reference or to null', async () => {
   const property = fc.property(fc.string({ unit: 'binary', maxLength: 3 }), (suffix) => {
     expect(parseReference(`7K3MQ0ZD1XV8HW4TB9R${suffix}`) ?? '').toMatch(CANONICAL_REFERENCE_OR_EMPTY);
   });
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });

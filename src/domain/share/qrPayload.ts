@@ -2,8 +2,9 @@ import { base64 } from '@scure/base';
 import CRC32 from 'crc-32';
 import { gunzipSync, gzipSync } from 'fflate';
 
-import { parseShareFile, serializeShareFile, type SharedList, type ShareFileResult } from './shareFile';
 import type { PairDraft } from '../lists/pair';
+
+import { parseShareFile, serializeShareFile, type SharedList, type ShareFileResult } from './shareFile';
 
 export const MAX_QR_PAYLOAD_LENGTH = 2500;
 

@@ -1,8 +1,9 @@
+import { createAudioSession } from '../../../src/platform/audio/createAudioSession';
+
 import { createAudioModuleDouble } from './audioModuleDouble';
 import { createBackgroundServiceDouble } from './backgroundServiceDouble';
 import { createLockedPhoneTimer } from './lockedPhone';
 import { createNativeEmitter } from './nativeEmitter';
-import { createAudioSession } from '../../../src/platform/audio/createAudioSession';
 
 export const SESSION_OPTIONS = { title: 'Ward words', subtitle: 'Active', usesMicrophone: true };
 
@@ -10,11 +11,14 @@ export const SESSION_OPTIONS = { title: 'Ward words', subtitle: 'Active', usesMi
 const OPERATION_DURATION_MS = 10_000;
 
 /** The real audio session over module doubles that have `behavior`. */
-export function createAudioSessionFixture(platform, behavior = {}) {
-  const timer = createLockedPhoneTimer();
+export function createAudioSessionFixture(
+  platform,
+  behavior = {},
+  timer = createLockedPhoneTimer(),
+  recognitionModule = createNativeEmitter(),
+) {
   const audioModule = createAudioModuleDouble(timer, behavior);
   const backgroundService = createBackgroundServiceDouble(timer, behavior);
-  const recognitionModule = createNativeEmitter();
   const appState = { currentState: 'active' };
   const cacheFileNames = new Set();
   const listener = { onPause: jest.fn(), onResume: jest.fn() };

@@ -1,6 +1,7 @@
+import { createSpeechRecognizer } from '../../../src/platform/speech/createSpeechRecognizer';
+
 import { ANDROID_13, createLockedPhoneTimer } from './lockedPhone';
 import { createRecognitionModuleDouble } from './recognitionModuleDouble';
-import { createSpeechRecognizer } from '../../../src/platform/speech/createSpeechRecognizer';
 
 /** The real recognizer over a module double that has `behavior`. */
 export function createRecognizerFixture({ platform = ANDROID_13, ...behavior } = {}) {

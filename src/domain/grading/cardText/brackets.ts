@@ -1,5 +1,6 @@
-import { applyGenderEnding } from './applyGenderEnding';
 import type { LanguageRules } from '../languages/languageRules';
+
+import { applyGenderEnding } from './applyGenderEnding';
 
 /** Matches a pair of brackets, which can contain further pairs one level deep, and the word attached before it. */
 const BRACKET_PATTERN =

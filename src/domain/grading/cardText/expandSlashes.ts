@@ -1,5 +1,6 @@
-import { applyGenderEnding } from './applyGenderEnding';
 import type { Lexicon } from '../lexicon/getLexicon';
+
+import { applyGenderEnding } from './applyGenderEnding';
 
 const UNIT_PATTERN = /^(?:[kdcmµμn]?[glm]|mcg|[mµμ]?mol|meq|kcal|h|hr|min|s|sec|i[eu]|мг|мл|кг|км|ммоль|мин)[²³]?$/i;
 const NON_WORD_PATTERN = /^$|[\d=+^:]|^[A-Z]{2,}$|^[A-Za-z]$/;

@@ -1,3 +1,5 @@
+import type { LanguageCode } from '../../languages/languages';
+
 import { ARABIC_RULES } from './ar';
 import { BULGARIAN_RULES } from './bg';
 import { BOSNIAN_RULES } from './bs';
@@ -37,7 +39,6 @@ import { TURKISH_RULES } from './tr';
 import { UKRAINIAN_RULES } from './uk';
 import { VIETNAMESE_RULES } from './vi';
 import { CHINESE_RULES } from './zh';
-import type { LanguageCode } from '../../languages/languages';
 
 const RULES_BY_LANGUAGE: Record<LanguageCode, LanguageRules> = {
   ar: ARABIC_RULES,

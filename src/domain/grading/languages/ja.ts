@@ -1,5 +1,6 @@
-import type { LanguageRules } from './languageRules';
 import { convertToHiragana } from '../text/kana';
+
+import type { LanguageRules } from './languageRules';
 
 /** Matches the optional length mark at the end of a long loanword: コンピューター and コンピュータ. */
 const FINAL_LENGTH_MARK_PATTERN = /(?<=[ぁ-ゖー]{3}[たださざらなばぱゃぃり])ー$/g;

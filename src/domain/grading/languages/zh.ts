@@ -1,5 +1,6 @@
-import type { LanguageRules, ReplacementRule } from './languageRules';
 import { getSimplifiedByTraditionalCharacter } from '../lexicon/generatedTables';
+
+import type { LanguageRules, ReplacementRule } from './languageRules';
 
 const FRACTION_PATTERN = /([二三四五六七八九十]{1,3})分之([一二三四五六七八九十]{1,3})/g;
 const CHINESE_CHARACTER_PATTERN = /[一-鿿]/g;

@@ -1,6 +1,3 @@
-import { getAmericanByBritishSpelling, loadMonthNames } from './generatedTables';
-import { createQuantityTerms, type QuantityTerms } from './quantityTerms';
-import { foldTerms } from './termIndex';
 import type { LanguageCode } from '../../languages/languages';
 import { findLanguageCode } from '../../languages/languageTags';
 import { getLanguageRules } from '../languages/getLanguageRules';
@@ -8,6 +5,10 @@ import type { LanguageRules, TermList } from '../languages/languageRules';
 import { SHARED_FILLERS, SHARED_NEGATION_PREFIXES, SHARED_OPPOSITES } from '../languages/sharedRules';
 import { createClockTimeRules, type ClockTimeRule } from '../quantities/clockTimes';
 import { createAlternation, splitTerms } from '../text/termLists';
+
+import { getAmericanByBritishSpelling, loadMonthNames } from './generatedTables';
+import { createQuantityTerms, type QuantityTerms } from './quantityTerms';
+import { foldTerms } from './termIndex';
 
 /** The rules of one language, folded and indexed for lookup. */
 export interface Lexicon {

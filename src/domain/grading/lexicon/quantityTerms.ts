@@ -1,9 +1,10 @@
-import { loadNumberWords } from './generatedTables';
-import { foldTerms, indexTerms } from './termIndex';
 import type { LanguageCode } from '../../languages/languages';
 import type { LanguageRules, TermList } from '../languages/languageRules';
 import { METRIC_PREFIXES, SYMBOL_ABBREVIATIONS } from '../languages/sharedRules';
 import { splitTerms } from '../text/termLists';
+
+import { loadNumberWords } from './generatedTables';
+import { foldTerms, indexTerms } from './termIndex';
 
 export interface NumberWord {
   value: number;

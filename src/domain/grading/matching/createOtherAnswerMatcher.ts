@@ -1,9 +1,10 @@
-import { isExactMatch } from './isExactMatch';
 import { normalizeAcceptedForms } from '../cardText/normalizeAcceptedForms';
 import { getLexicon } from '../lexicon/getLexicon';
 import type { CardTextOptions } from '../parseCardText';
 import { foldText } from '../text/foldText';
 import type { NormalizedText } from '../text/normalizeText';
+
+import { isExactMatch } from './isExactMatch';
 
 const ANSWER_SEPARATOR = '\0';
 const IN_WORD_PUNCTUATION_PATTERN = /[ '()/-]/g;

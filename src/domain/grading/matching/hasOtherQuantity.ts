@@ -1,10 +1,11 @@
-import { hasOtherNumberForm } from './isExactMatch';
-import { hasReplacement, isSameSequence, listDifferences } from './listDifferences';
-import { isSimilarText } from './similarity';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { listBoundNumbers } from '../quantities/listBoundNumbers';
 import { isNumberToken } from '../quantities/readTokens';
 import type { NormalizedText } from '../text/normalizeText';
+
+import { hasOtherNumberForm } from './isExactMatch';
+import { hasReplacement, isSameSequence, listDifferences } from './listDifferences';
+import { isSimilarText } from './similarity';
 
 const NUMBER_SIGN_OR_UNIT_PATTERN = /[\d+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢#♯♭]|^(?:[kdcmμ][glm]|h|min)$/;
 const CLOCK_TIME_PATTERN = /\d+:\d+/g;

@@ -1,11 +1,12 @@
-import { hasSameReading } from './hasSameReading';
-import { hasReplacement } from './listDifferences';
 import { getPinyinByCharacter, getPronunciationsByEnglishWord } from '../lexicon/generatedTables';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { isNumberToken } from '../quantities/readTokens';
 import { applyRules } from '../text/foldText';
 import type { NormalizedText } from '../text/normalizeText';
 import { createKey } from '../text/splitWords';
+
+import { hasSameReading } from './hasSameReading';
+import { hasReplacement } from './listDifferences';
 
 const SMALL_INTEGER_PATTERN = /^(?:\d\d?|100)\.?$/;
 

@@ -1,12 +1,13 @@
-import { hasOtherQuantity } from './hasOtherQuantity';
-import { createPinyinKey } from './isHomophone';
-import { hasReplacement, isSameSequence, listDifferences } from './listDifferences';
-import { isSimilarText } from './similarity';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { removeMarks } from '../text/foldText';
 import type { NormalizedText } from '../text/normalizeText';
 import { joinWords } from '../text/splitWords';
 import { splitTerms } from '../text/termLists';
+
+import { hasOtherQuantity } from './hasOtherQuantity';
+import { createPinyinKey } from './isHomophone';
+import { hasReplacement, isSameSequence, listDifferences } from './listDifferences';
+import { isSimilarText } from './similarity';
 
 function listMatches({ words }: NormalizedText, pattern: RegExp): string[] {
   return joinWords(words).match(pattern) ?? [];

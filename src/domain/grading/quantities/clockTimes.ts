@@ -1,8 +1,9 @@
-import { joinTokenValues, readTokens } from './readTokens';
 import type { LanguageRules } from '../languages/languageRules';
 import type { QuantityTerms } from '../lexicon/quantityTerms';
 import { foldText } from '../text/foldText';
 import { splitWords } from '../text/splitWords';
+
+import { joinTokenValues, readTokens } from './readTokens';
 
 export interface ClockTimeRule {
   /** Token values and the placeholders {h}, {m} and {-m}. */

@@ -1,6 +1,7 @@
-import { readNumber, splitNumberCompound } from './readNumber';
 import type { QuantityTerms } from '../lexicon/quantityTerms';
 import { matchTerm, type TermMatch } from '../lexicon/termIndex';
+
+import { readNumber, splitNumberCompound } from './readNumber';
 
 export interface Token {
   /** A "number" is digits with a period, which marks either an ordinal or the end of a sentence. */

@@ -1,5 +1,6 @@
-import { normalizeText, type NormalizedText } from './normalizeText';
 import type { Lexicon } from '../lexicon/getLexicon';
+
+import { normalizeText, type NormalizedText } from './normalizeText';
 
 const MAX_TRANSCRIPT_COUNT = 3;
 /** Matches the first "die" of "die die Leber" and the first "liver" of "liver, liver". */

@@ -1,10 +1,11 @@
-import { applyRules, foldText } from './foldText';
-import { convertRomanNumerals, markNotation } from './notation';
-import { createKey, splitWords } from './splitWords';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { convertClockTimes } from '../quantities/clockTimes';
 import { formatQuantities, joinDigitSequences } from '../quantities/formatQuantities';
 import { joinTokenValues, readTokens, type Token } from '../quantities/readTokens';
+
+import { applyRules, foldText } from './foldText';
+import { convertRomanNumerals, markNotation } from './notation';
+import { createKey, splitWords } from './splitWords';
 
 export interface NormalizedText {
   text: string;

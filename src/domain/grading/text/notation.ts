@@ -1,5 +1,6 @@
-import { applyRules } from './foldText';
 import type { ReplacementRule } from '../languages/languageRules';
+
+import { applyRules } from './foldText';
 
 const DASH_PATTERN = /[‐-—－]/g;
 const EXPONENT_PATTERN = /(?<=\d)[⁻⁰¹²³⁴-⁹]+/g;

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type { DeserializeDatabase, DeserializedDatabase } from '../../files/fileService';
 import { createTooManyRowsError, MAX_ROW_COUNT, type TooManyRowsError } from '../importError';
 import { MAX_COLUMN_COUNT, type ImportTable } from '../importTable';
+
 import { findCommonDeckName } from './deckName';
 import { mergeNoteTypes, type NoteType } from './mergeNoteTypes';
 

@@ -1,4 +1,5 @@
 import { calculateFraction } from '../statistics';
+
 import type { ColumnRole } from './columnVocabulary';
 
 const MIN_MATCHING_FRACTION = 0.8;

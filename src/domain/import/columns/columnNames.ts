@@ -1,6 +1,7 @@
+import { LANGUAGE_CODES, type LanguageCode } from '../../languages/languages';
+
 import { COLUMN_NAMES_BY_ROLE, UNAMBIGUOUS_BACK_NAMES, type ColumnRole } from './columnVocabulary';
 import { LANGUAGE_NAMES, OTHER_LANGUAGE_CODES } from './languageNames';
-import { LANGUAGE_CODES, type LanguageCode } from '../../languages/languages';
 
 const MAX_NAME_LENGTH = 40;
 /** Decides the role of a name of several words: "Word audio" is metadata. */

@@ -4,6 +4,7 @@ import { containsCloze } from '../anki/cloze';
 import { extractCellText } from '../cellText';
 import { MAX_COLUMN_COUNT, type CellFormat, type TableRow } from '../importTable';
 import { calculateFraction } from '../statistics';
+
 import { inferColumnRole } from './columnContent';
 import { parseColumnName } from './columnNames';
 import type { ColumnRole } from './columnVocabulary';

@@ -1,5 +1,6 @@
 import type { LanguageCode } from '../../languages/languages';
 import { calculateFraction } from '../statistics';
+
 import type { ColumnProfile } from './profileColumns';
 
 const MIN_SCRIPT_FRACTION = 0.6;

@@ -1,4 +1,5 @@
 import type { ColumnMapping } from '../importTable';
+
 import { parseColumnName } from './columnNames';
 import type { ColumnProfile } from './profileColumns';
 

@@ -1,5 +1,6 @@
 import { findCommonDeckName } from '../anki/deckName';
 import { MAX_COLUMN_COUNT, type TableRow } from '../importTable';
+
 import { getAnkiHeader, type Directives } from './directives';
 
 const METADATA_COLUMN_NAMES = ['GUID', 'Notetype', 'Deck', 'Tags'];

@@ -1,6 +1,7 @@
 import { containsHtml } from '../anki/html';
 import { createTooManyRowsError, type TooManyRowsError } from '../importError';
 import type { Delimiters, ImportTable, TableRow } from '../importTable';
+
 import { findAnkiDeckName, getAnkiColumnNames } from './ankiText';
 import { detectDelimiters } from './detectDelimiters';
 import { extractDirectives, getAnkiHeader, type Directives } from './directives';

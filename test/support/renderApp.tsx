@@ -1,0 +1,68 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppRoot } from '../../src/launch/AppRoot';
+
+/** A query can start another once React has rendered its result. No screen has a longer chain than this. */
+const MAX_QUERY_CHAIN_LENGTH = 5;
+
+/** Runs the pending promises, query notifications and renders. */
+export async function flushUpdates() {
+  for (let passIndex = 0; passIndex < MAX_QUERY_CHAIN_LENGTH; passIndex += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(1));
+  }
+}
+
+/** Launches the app on `device`, with its real routes. */
+export async function renderApp(device, initialUrl = '/', deviceLocales = ['en-GB']) {
+  function AppWrapper({ children }) {
+    return (
+      <AppRoot createServices={async () => device.services} deviceLocales={deviceLocales}>
+        {children}
+      </AppRoot>
+    );
+  }
+  await renderRouter('./src/app', { initialUrl, wrapper: AppWrapper });
+  await flushUpdates();
+}
+
+export async function relaunchApp(device, initialUrl = '/') {
+  await screen.unmount();
+  await renderApp(device, initialUrl);
+}
+
+export async function pressControl(role, name) {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+export const pressButton = (name) => pressControl('button', name);
+
+/** Presses twice before the app can react to the first press. */
+export async function doublePressButton(name) {
+  const button = screen.getByRole('button', { name });
+  const pressEvent = { nativeEvent: {}, currentTarget: button, target: button };
+  await act(() => {
+    button.props.onClick(pressEvent);
+    button.props.onClick(pressEvent);
+  });
+  await flushUpdates();
+}
+
+export async function enterText(label, text) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function setSwitch(name, value) {
+  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  await flushUpdates();
+}
+
+/** Runs an event that comes from outside the app. */
+export async function simulateEvent(emitEvent) {
+  await act(async () => emitEvent());
+  await flushUpdates();
+}
+
+export const advanceTime = (device, durationMs) => simulateEvent(() => device.timer.advanceTime(durationMs));
