@@ -1,7 +1,7 @@
 import type { Selectable, Transaction } from 'kysely';
 
 import { MAX_LIST_PAIR_COUNT } from '../domain/lists/list';
-import type { PairDraft } from '../domain/lists/pair';
+import { createPairKey, type PairDraft } from '../domain/lists/pair';
 import { normalizeSearchText } from '../domain/lists/searchText';
 
 import { insertJsonRows } from './bulkRows';
@@ -18,10 +18,6 @@ export interface DeletedPair {
 
 export function createSearchText({ a, b, note }: PairDraft): string {
   return normalizeSearchText(`${a}\n${b}\n${note ?? ''}`);
-}
-
-function createPairKey({ a, b }: PairDraft): string {
-  return JSON.stringify([a, b]).normalize();
 }
 
 async function touchList(transaction: Transaction<Schema>, listId: string, now: Date) {

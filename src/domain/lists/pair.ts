@@ -28,3 +28,8 @@ export interface Pair extends PairDraft {
   dueAt: string;
   lastResult: LastResult;
 }
+
+/** Two pairs with the same key are duplicates. */
+export function createPairKey({ a, b }: PairDraft): string {
+  return JSON.stringify([a, b]).normalize();
+}
