@@ -43,6 +43,7 @@ test('the import preview', async ({ app, t, page }) => {
   await app.pressButton(`${t('common.sideA')}: Deutsch`);
   await app.captureState('import-column-mapping', 'fever');
   await app.pressButton(t('common.dismiss'));
+  await app.pressButton(t('import.showMorePairs'));
   await app.captureState('import-skipped-rows', t('import.skipped', { count: 2 }));
   await app.captureState('import-format-options', t('import.html.message'));
 });

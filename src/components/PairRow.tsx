@@ -3,12 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatAlternatives } from '../domain/lists/displayText';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
-import { SerifText } from '../ui/SerifText';
 import { Text } from '../ui/Text';
 import { SPACING, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+
+import { CardText } from './CardText';
+
+const MAX_PRESSABLE_LINE_COUNT = 3;
 
 interface PairRowProps {
   title: string;
@@ -24,11 +28,15 @@ interface PairRowProps {
 export function PairRow({ title, subtitle, remark, onListen, onPress, children }: PairRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  // A pressable row opens the whole text, so it can be shortened.
+  const maxLineCount = onPress && MAX_PRESSABLE_LINE_COUNT;
   const texts = (
     <>
-      <SerifText style={styles.text}>{title}</SerifText>
-      <Text variant="caption" color="textMuted" style={[styles.text, styles.subtitle]}>
-        {subtitle}
+      <CardText numberOfLines={maxLineCount} style={styles.text}>
+        {title}
+      </CardText>
+      <Text variant="caption" color="textMuted" numberOfLines={maxLineCount} style={[styles.text, styles.subtitle]}>
+        {formatAlternatives(subtitle)}
       </Text>
       {remark !== undefined && (
         <Text variant="caption" color="error" style={styles.text}>

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,13 +21,14 @@ interface QueryScreenProps<Data> {
 export function QueryScreen<Data>({ query, canGoBack = true, children }: QueryScreenProps<Data>) {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const isFocused = useIsFocused();
   const { data, isError, isRefetchError, errorUpdatedAt, refetch } = query;
 
   // A failed reload keeps the screen, which may hold unsaved input.
   useEffect(() => {
-    if (isRefetchError)
+    if (isRefetchError && isFocused)
       showToast({ message: t('errors.reload'), action: { label: t('common.retry'), onPress: refetch } });
-  }, [isRefetchError, errorUpdatedAt, refetch, showToast, t]);
+  }, [isRefetchError, isFocused, errorUpdatedAt, refetch, showToast, t]);
 
   if (data === null) return <NotFoundScreen />;
   if (data !== undefined) return children(data);

@@ -38,7 +38,7 @@ export function EmptyState({ icon, illustration, title, message }: EmptyStatePro
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingVertical: SPACING.sm },
+  container: { flexGrow: 1, paddingVertical: SPACING.md },
   title: { marginTop: SPACING.md },
   message: { width: '100%', maxWidth: 310 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { SPACING } from './theme';
 
 const LONG_TITLE_LENGTH = 32;
 
@@ -26,5 +27,5 @@ export function ScreenTitle({ title, subtitle, isCentered }: ScreenTitleProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 2 },
+  container: { gap: 2, marginBottom: SPACING.xs },
 });

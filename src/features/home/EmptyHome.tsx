@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CardText } from '../../components/CardText';
 import { Button } from '../../ui/Button';
 import { CardsIllustration } from '../../ui/CardsIllustration';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { SerifText } from '../../ui/SerifText';
 import { Waveform } from '../../ui/Waveform';
 
 import { useHomeActions } from './useHomeActions';
@@ -18,15 +18,15 @@ export function EmptyHome({ header }: { header: ReactNode }) {
   const illustration = (
     <CardsIllustration
       back={
-        <SerifText fontSize={28} color="onAccent" allowFontScaling={false}>
+        <CardText fontSize={28} color="onAccent" allowFontScaling={false}>
           {t('home.empty.backCard')}
-        </SerifText>
+        </CardText>
       }
       front={
         <>
-          <SerifText fontSize={30} allowFontScaling={false}>
+          <CardText fontSize={30} allowFontScaling={false}>
             {t('home.empty.frontCard')}
-          </SerifText>
+          </CardText>
           <Waveform variant="short" height={26} barWidth={4} />
         </>
       }

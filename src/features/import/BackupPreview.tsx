@@ -13,7 +13,6 @@ import { useDatabaseQuery } from '../../queries/useDatabaseQuery';
 import { useServices } from '../../services';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
-import { Header } from '../../ui/Header';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
@@ -22,6 +21,7 @@ import { Screen } from '../../ui/Screen';
 import { StatTiles } from '../../ui/StatTiles';
 import { useShowToast } from '../../ui/Toast';
 
+import { PreviewHeader } from './PreviewHeader';
 import { SourceCard } from './SourceCard';
 
 interface BackupPreviewProps {
@@ -61,11 +61,10 @@ export function BackupPreview({ backup, onCancel, onRestored }: BackupPreviewPro
   return (
     <QueryScreen query={query}>
       {(existingLists) => (
-        <Screen header={<Header title={t('import.title')} isModal />} footer={footer}>
+        <Screen header={<PreviewHeader onCancel={onCancel} />} footer={footer}>
           <SourceCard
             title={t('backup.title')}
             subtitle={t('backup.exportedAt', { date: new Date(header.exportedAt) })}
-            onCancel={onCancel}
           />
           <BackupContents header={header} existingListIds={existingLists.map(({ id }) => id)} />
         </Screen>

@@ -15,7 +15,6 @@ import { useAction } from '../../queries/useAction';
 import { useDatabaseQuery } from '../../queries/useDatabaseQuery';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
-import { Header } from '../../ui/Header';
 import { layout } from '../../ui/layout';
 import { OptionField } from '../../ui/OptionField';
 import { Screen } from '../../ui/Screen';
@@ -25,6 +24,7 @@ import { useShowToast } from '../../ui/Toast';
 import { SideColumnFields } from './ColumnFields';
 import { FormatOptions } from './FormatOptions';
 import { PairSample } from './PairSample';
+import { PreviewHeader } from './PreviewHeader';
 import { PreviewNotices } from './PreviewNotices';
 import { SourceCard } from './SourceCard';
 import { useImportPreview } from './useImportPreview';
@@ -120,12 +120,8 @@ function ImportPreviewForm({
   });
 
   return (
-    <Screen header={<Header title={t('import.title')} isModal />} footer={footer}>
-      <SourceCard
-        title={sourceName}
-        subtitle={isSharedList ? t('common.pairs', { count: pairs.length }) : counts}
-        onCancel={onCancel}
-      />
+    <Screen header={<PreviewHeader onCancel={onCancel} />} footer={footer}>
+      <SourceCard title={sourceName} subtitle={isSharedList ? t('common.pairs', { count: pairs.length }) : counts} />
       {!isSharedList && <SideColumnFields preview={preview} onChange={changeOptions} onSwap={swapSides} />}
       <PairSample pairs={pairs} />
       <PreviewNotices preview={preview} />

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CardText } from '../../components/CardText';
 import type { PairDraft } from '../../domain/lists/pair';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { RowGroup } from '../../ui/RowGroup';
-import { SerifText } from '../../ui/SerifText';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
@@ -23,12 +23,12 @@ export function PairSample({ pairs }: { pairs: PairDraft[] }) {
       {pairs.slice(0, visibleCount).map(({ a, b, note }, pairIndex) => (
         <View key={pairIndex} style={styles.row}>
           <View style={layout.columns}>
-            <SerifText fontSize={17} numberOfLines={3} style={layout.fill}>
+            <CardText fontSize={17} numberOfLines={3} style={layout.fill}>
               {a}
-            </SerifText>
-            <SerifText fontSize={17} numberOfLines={3} color="textMuted" style={layout.fill}>
+            </CardText>
+            <CardText fontSize={17} numberOfLines={3} color="textMuted" style={layout.fill}>
               {b}
-            </SerifText>
+            </CardText>
           </View>
           {note !== null && (
             <Text variant="caption" color="textMuted" numberOfLines={1}>

@@ -97,7 +97,7 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
         submitBehavior="submit"
         onSubmitEditing={() => save.run(pair ? closeEditor : startNextPair)}
       />
-      {lastSavedDraft && (
+      {lastSavedDraft && !formState.isDirty && (
         <Notice
           tint="primary"
           icon={Check}

@@ -33,6 +33,7 @@ export function SideField({ control, list, side, ...inputProps }: SideFieldProps
       name={side}
       label={language ? `${sideName} · ${formatLanguage(language)}` : sideName}
       hint={acceptedForms.length > 1 ? t('pairForm.acceptedForms', { forms: acceptedForms.join(' · ') }) : undefined}
+      placeholder={t(`pairForm.placeholders.${side}`)}
       requiredMessage={t('pairForm.sideRequired')}
       lengthLimit={MAX_SIDE_LENGTH}
       isSerif

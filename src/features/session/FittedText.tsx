@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { CardText } from '../../components/CardText';
 import type { CardSide } from '../../domain/session/sessionItem';
-import { SerifText } from '../../ui/SerifText';
 import { SPACING } from '../../ui/theme';
 
 import { fitFontSize } from './fitFontSize';
@@ -14,8 +14,8 @@ export function FittedText({ side, scale = 1 }: { side: CardSide; scale?: number
   const textWidth = Math.min(useWindowDimensions().width, MAX_LAYOUT_WIDTH) - 2 * SPACING.screen;
   const fontSize = Math.max(MIN_SCALED_FONT_SIZE, Math.floor(scale * fitFontSize(side.text, textWidth)));
   return (
-    <SerifText fontSize={fontSize} isCentered accessibilityLanguage={side.language}>
+    <CardText fontSize={fontSize} isCentered accessibilityLanguage={side.language}>
       {side.text}
-    </SerifText>
+    </CardText>
   );
 }

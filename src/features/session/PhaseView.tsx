@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 
+import { CardText } from '../../components/CardText';
 import { getAnswer } from '../../domain/session/sessionItem';
 import { layout } from '../../ui/layout';
 import { ProgressRing } from '../../ui/ProgressRing';
-import { SerifText } from '../../ui/SerifText';
 import { Text } from '../../ui/Text';
 import { Waveform } from '../../ui/Waveform';
 
@@ -57,9 +57,9 @@ export function PhaseView({ session, snapshot, item }: SessionViewProps) {
         level={SILENT_WAVEFORM_LEVEL + (1 - SILENT_WAVEFORM_LEVEL) * inputLevel}
         color={isListening ? 'accent' : 'textMuted'}
       />
-      <SerifText fontSize={24} color="accent" isCentered numberOfLines={3}>
+      <CardText fontSize={24} color="accent" isCentered numberOfLines={3}>
         {(isListening && phase.transcript) || '\u00A0'}
-      </SerifText>
+      </CardText>
       <Text variant="label" color="textMuted">
         {isListening ? listeningLabel : t('session.speaking')}
       </Text>

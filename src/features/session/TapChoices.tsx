@@ -3,10 +3,10 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CardText } from '../../components/CardText';
 import type { CardSide } from '../../domain/session/sessionItem';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
-import { SerifText } from '../../ui/SerifText';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -50,9 +50,9 @@ export function TapChoices({ choices, answer, selectedChoice, onSelect }: TapCho
             onPress={() => onSelect(choice)}
             style={[layout.row, styles.choice, { minHeight, backgroundColor, borderColor: colors[tint ?? 'surface'] }]}
           >
-            <SerifText fontSize={fontSize} color={tint ?? (isAnswered ? 'textMuted' : 'text')} style={layout.fill}>
+            <CardText fontSize={fontSize} color={tint ?? (isAnswered ? 'textMuted' : 'text')} style={layout.fill}>
               {choice}
-            </SerifText>
+            </CardText>
             {tint && <Icon source={tint === 'primary' ? CircleCheck : CircleX} color={tint} />}
           </Touchable>
         );

@@ -84,6 +84,7 @@ export const LISTS_MESSAGES = {
     newTitle: 'Neues Paar',
     editTitle: 'Paar bearbeiten',
     note: 'Notiz (optional)',
+    placeholders: { a: 'Wort oder Frage', b: 'Bedeutung oder Antwort' },
     notePlaceholder: 'Ein Beispiel oder eine Eselsbrücke',
     saveAndNext: 'Speichern & weiter',
     delete: 'Paar löschen',

@@ -3,7 +3,7 @@ export const SETTINGS_MESSAGES = {
     speechRate: 'Sprechtempo',
     getPro: 'Pro kaufen oder zurückholen',
     proOwned: 'Du hast Pro',
-    proBenefits: 'Unbegrenzte Runden und alle Modi',
+    proBenefits: 'Alle Modi, kein Tageslimit',
     onlineRecognition: {
       title: 'Online-Erkennung',
       message: 'Sendet das Gesagte an Apple oder Google, nur bei Sprachen, die dieses Handy nicht selbst erkennt.',
@@ -125,7 +125,8 @@ export const SETTINGS_MESSAGES = {
     },
     credits: {
       title: 'Quellen und Lizenzen',
-      message: 'CREDITS',
+      message:
+        'Japanische Lesungen: JMdict/EDICT, © Electronic Dictionary Research and Development Group (CC BY-SA 3.0, edrdg.org).\n\nZahlwörter: Unicode CLDR (Unicode License v3). Englische Homophone: CMU Pronouncing Dictionary (BSD). Englische Schreibweisen: american-british-english-translator (MIT). Chinesisch: OpenCC (Apache 2.0) und pinyin-pro (MIT).\n\nDie Pakete wurden mit Wiktionary, dem Open Multilingual Wordnet, NorthEuraLex und dem Ding-Wörterbuch abgeglichen.\n\nSchriften: Manrope und Literata (SIL Open Font License). Symbole: Lucide (ISC). Entwickelt mit React Native und Expo (MIT).',
     },
   },
 };

@@ -83,6 +83,7 @@ export const LISTS_MESSAGES = {
     newTitle: 'New pair',
     editTitle: 'Edit pair',
     note: 'Note (optional)',
+    placeholders: { a: 'A word or a question', b: 'Its meaning or answer' },
     notePlaceholder: 'An example or a memory aid',
     saveAndNext: 'Save & next',
     delete: 'Delete pair',

@@ -3,7 +3,7 @@ export const SETTINGS_MESSAGES = {
     speechRate: 'Speech rate',
     getPro: 'Get or restore Pro',
     proOwned: 'You have Pro',
-    proBenefits: 'Unlimited sessions and every mode',
+    proBenefits: 'Every mode, no daily limit',
     onlineRecognition: {
       title: 'Online recognition',
       message: 'Sends your speech to Apple or Google, only for languages that this phone can’t recognise by itself.',
@@ -123,7 +123,8 @@ export const SETTINGS_MESSAGES = {
     },
     credits: {
       title: 'Credits and licences',
-      message: 'CREDITS',
+      message:
+        'Japanese readings: JMdict/EDICT, © Electronic Dictionary Research and Development Group (CC BY-SA 3.0, edrdg.org).\n\nNumber words: Unicode CLDR (Unicode License v3). English homophones: CMU Pronouncing Dictionary (BSD). English spellings: american-british-english-translator (MIT). Chinese: OpenCC (Apache 2.0) and pinyin-pro (MIT).\n\nThe packs were checked against Wiktionary, the Open Multilingual Wordnet, NorthEuraLex and the Ding dictionary.\n\nTypefaces: Manrope and Literata (SIL Open Font License). Icons: Lucide (ISC). Built with React Native and Expo (MIT).',
     },
   },
 } as const;
