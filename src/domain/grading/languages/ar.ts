@@ -1,11 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const VOWEL_MARK_PATTERN = /[\u064b-\u065f\u0670\u0640]/g;
-/** Matches the genitive and accusative ending of the tens, which the table has in the nominative. */
-const OBLIQUE_TENS_PATTERN = /(عشر|ثلاث|اربع|خمس|ست|سبع|ثمان|تسع)ين/g;
-/** Matches "and" where it is attached to a number word. */
-const ATTACHED_CONNECTOR_PATTERN = /(?<= )و(?=واحد|احد|اثن|ثلاث|اربع|خمس|ست|سبع|ثمان|تسع|عشر|مئ|الف|نصف)/g;
-
 export const ARABIC_RULES: LanguageRules = {
   correctPhrase: 'صحيح',
   commands: {
@@ -21,21 +15,23 @@ export const ARABIC_RULES: LanguageRules = {
   clauseOpeners: 'أنا, أنت, هو, هي, هذا, لا, هل, كيف, ما, أين, لكن',
   replyWords: 'نعم, لا',
   genderEndings: '/ة',
-  spellingRules: [
-    [VOWEL_MARK_PATTERN, ''],
-    [/[أإآٱ]/g, 'ا'],
-    [/ة/g, 'ه'],
-    [/(?<!عل)ى|ی/g, 'ي'],
-    [/ک/g, 'ك'],
-    [/مائ(?=[هت])/g, 'مئ'],
-    [/٫/g, '.'],
-    [/٬/g, ','],
-    [/٪/g, '%'],
-  ],
-  expansionRules: [
-    [OBLIQUE_TENS_PATTERN, '$1ون'],
-    [ATTACHED_CONNECTOR_PATTERN, 'و '],
-  ],
+  spellingRules: {
+    vowelMark: [/[\u064b-\u065f\u0670\u0640]/g, ''],
+    markedAlif: [/[أإآٱ]/g, 'ا'],
+    taMarbuta: [/ة/g, 'ه'],
+    dotlessYa: [/(?<!عل)ى|ی/g, 'ي'],
+    persianKaf: [/ک/g, 'ك'],
+    silentAlifInHundred: [/مائ(?=[هت])/g, 'مئ'],
+    decimalSeparator: [/٫/g, '.'],
+    thousandsSeparator: [/٬/g, ','],
+    percentSign: [/٪/g, '%'],
+  },
+  expansionRules: {
+    // Matches the genitive and accusative ending of the tens, which the table has in the nominative.
+    obliqueTens: [/(عشر|ثلاث|اربع|خمس|ست|سبع|ثمان|تسع)ين/g, '$1ون'],
+    // Matches "and" where it is attached to a number word.
+    attachedConnector: [/(?<= )و(?=واحد|احد|اثن|ثلاث|اربع|خمس|ست|سبع|ثمان|تسع|عشر|مئ|الف|نصف)/g, 'و '],
+  },
   wordVariants: { اثنين: 'اثنان' },
   negations: 'لا, لم, لن, ما, ليس, ليست, لست, لسنا, غير, بدون, دون, بلا, عدم, أبدا, مش, ولا, ولم, ولن, فلا',
   negationPrefixes: 'لا, اللا',

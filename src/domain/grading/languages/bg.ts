@@ -1,8 +1,6 @@
 import type { LanguageRules } from './languageRules';
 import { CYRILLIC_DEVOICING_RULES, STRESS_MARK_PATTERN } from './sharedRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-?[врмт][иао](?![а-я])/g;
-
 export const BULGARIAN_RULES: LanguageRules = {
   correctPhrase: 'Правилно',
   commands: {
@@ -18,15 +16,15 @@ export const BULGARIAN_RULES: LanguageRules = {
   clauseOpeners: 'аз, ти, вие, той, тя, това, как, какво, къде, че, но, а, защото, ако',
   replyWords: 'да, не',
   genderEndings: 'ен/на, /а, /о, /ка',
-  spellingRules: [
-    [STRESS_MARK_PATTERN, ''],
-    [/ѐ/g, 'е'],
-    [/ѝ/g, 'и'],
-    [/(?<=на|два|три)десет/g, 'йсет'],
-    [/четиридесет|четирийсет/g, 'четиресет'],
-    [/шестдесет/g, 'шейсет'],
-  ],
-  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
+  spellingRules: {
+    stressMark: [STRESS_MARK_PATTERN, ''],
+    stressedYe: [/ѐ/g, 'е'],
+    stressedI: [/ѝ/g, 'и'],
+    formalTeensOrTens: [/(?<=на|два|три)десет/g, 'йсет'],
+    formalForty: [/четиридесет|четирийсет/g, 'четиресет'],
+    formalSixty: [/шестдесет/g, 'шейсет'],
+  },
+  expansionRules: { ordinalSuffix: [/(?<=\d)-?[врмт][иао](?![а-я])/g, 'º'] },
   pronunciationRules: CYRILLIC_DEVOICING_RULES,
   negations: 'не, ни, нито, без',
   negationPrefixes: 'не, ни, ням, без, противо',

@@ -1,7 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:[rnta]\b|è)/g;
-
 export const CATALAN_RULES: LanguageRules = {
   correctPhrase: 'Correcte',
   commands: {
@@ -17,18 +15,18 @@ export const CATALAN_RULES: LanguageRules = {
   clauseOpeners: 'jo, tu, em, no, és, soc, com, què, on, que, però, perquè, si, i',
   replyWords: 'sí, no',
   genderEndings: 'e/a, t/da, /a, /na, /s',
-  spellingRules: [[/l[·.]l/g, 'll']],
-  expansionRules: [
-    [/\b([dlmnst])'/g, '$1 '],
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+  spellingRules: { geminatedL: [/l[·.]l/g, 'll'] },
+  expansionRules: {
+    elision: [/\b([dlmnst])'/g, '$1 '],
+    ordinalSuffix: [/(?<=\d)(?:[rnta]\b|è)/g, 'º'],
+  },
   wordVariants: { sr: 'senyor', sra: 'senyora', dr: 'doctor', dra: 'doctora', sóc: 'soc' },
-  pronunciationRules: [
-    [/h/g, ''],
-    [/v/g, 'b'],
-    [/ç|c(?=[eéèií])|^s/g, 'ss'],
-    [/g(?=[eéèií])/g, 'j'],
-  ],
+  pronunciationRules: {
+    silentH: [/h/g, ''],
+    vAsB: [/v/g, 'b'],
+    sSound: [/ç|c(?=[eéèií])|^s/g, 'ss'],
+    softG: [/g(?=[eéèií])/g, 'j'],
+  },
   negations: 'no, mai, res, ningú, cap, ni, sense, tampoc, gens, pas',
   negationPrefixes: 'mal, contra',
   opposites: 'sobre/sota/sub, abans/després, esquerr/dret',

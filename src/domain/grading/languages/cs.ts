@@ -1,9 +1,6 @@
 import type { LanguageRules } from './languageRules';
 import { CZECH_SLOVAK_DEVOICING_RULES } from './sharedRules';
 
-/** Matches "pětadvacet", which puts the ones before the tens. */
-const INVERTED_NUMBER_PATTERN = /(jedn|jeden|dva|tři|čtyři|pět|šest|sedm|osm|devět)a(dvacet|třicet|čtyřicet|\S+desát)/g;
-
 export const CZECH_RULES: LanguageRules = {
   correctPhrase: 'Správně',
   commands: {
@@ -19,16 +16,19 @@ export const CZECH_RULES: LanguageRules = {
   clauseOpeners: 'já, ty, to, jsem, je, jak, co, kde, že, ale, a, protože, když',
   replyWords: 'ano, ne',
   genderEndings: 'ý/á, ý/é, /a, /ka',
-  expansionRules: [[INVERTED_NUMBER_PATTERN, '$2 $1']],
+  expansionRules: {
+    // Matches "pětadvacet", which puts the ones before the tens.
+    invertedNumber: [/(jedn|jeden|dva|tři|čtyři|pět|šest|sedm|osm|devět)a(dvacet|třicet|čtyřicet|\S+desát)/g, '$2 $1'],
+  },
   wordVariants: { jedn: 'jedna', dr: 'doktor' },
-  pronunciationRules: [
-    [/(?<![dtn])y/g, 'i'],
-    [/(?<![dtn])ý/g, 'í'],
-    [/ů/g, 'ú'],
-    [/mně/g, 'mě'],
-    [/(?<=[bpv])ě/g, 'je'],
+  pronunciationRules: {
+    shortY: [/(?<![dtn])y/g, 'i'],
+    longY: [/(?<![dtn])ý/g, 'í'],
+    longU: [/ů/g, 'ú'],
+    mneSound: [/mně/g, 'mě'],
+    jeSound: [/(?<=[bpv])ě/g, 'je'],
     ...CZECH_SLOVAK_DEVOICING_RULES,
-  ],
+  },
   negations: 'ne, nikdy, nic, nikdo, nikde, žádný, žádná, žádné, ani, bez',
   negationPrefixes: 'ne, bez, proti',
   opposites: 'v/vy/vý, při/od, pří/od, za/ot/vy, ná/vý, nad/pod, před/po, vnitř/vněj, horn/doln, lev/prav',

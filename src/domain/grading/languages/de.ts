@@ -1,11 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-/** Swiss spelling has no ß. Only "Maße" and "Buße" become other words without it. */
-const OPTIONAL_SHARP_S_PATTERN = /ß(?:(?<!\b(?:ma|bu)ß)|(?!en?\b))/g;
-const BLOOD_PRESSURE_SEPARATOR_PATTERN = /(?<=\d\d) zu (?=\d\d)/g;
-const TIME_PERIOD_PATTERN = /(?<=\d)\.(?=\d\d uhr)/g;
-const CONTRACTED_ES_PATTERN = /'s\b|(?<=\b(?:geht|gibt))s\b/g;
-
 export const GERMAN_RULES: LanguageRules = {
   correctPhrase: 'Richtig',
   commands: {
@@ -31,15 +25,18 @@ export const GERMAN_RULES: LanguageRules = {
     etw: 'etwas',
   },
   genderEndings: 'e/in, /in, en/innen, /innen, /e, /r, /n, /s, /er, /es, /en',
-  spellingRules: [[OPTIONAL_SHARP_S_PATTERN, 'ss']],
-  expansionRules: [
-    [/\bz\. ?b\b\.?/g, 'zum beispiel'],
-    [/\bd\. ?h\b\.?/g, 'das heisst'],
-    [BLOOD_PRESSURE_SEPARATOR_PATTERN, '/'],
-    [TIME_PERIOD_PATTERN, ':'],
-    [CONTRACTED_ES_PATTERN, ' es'],
-    [/(?:und)?einhalb/g, ' ein halb'],
-  ],
+  spellingRules: {
+    // Swiss spelling has no ß. Only "Maße" and "Buße" become other words without it.
+    optionalSharpS: [/ß(?:(?<!\b(?:ma|bu)ß)|(?!en?\b))/g, 'ss'],
+  },
+  expansionRules: {
+    zumBeispiel: [/\bz\. ?b\b\.?/g, 'zum beispiel'],
+    dasHeisst: [/\bd\. ?h\b\.?/g, 'das heisst'],
+    bloodPressureSeparator: [/(?<=\d\d) zu (?=\d\d)/g, '/'],
+    periodInClockTime: [/(?<=\d)\.(?=\d\d uhr)/g, ':'],
+    contractedEs: [/'s\b|(?<=\b(?:geht|gibt))s\b/g, ' es'],
+    attachedHalf: [/(?:und)?einhalb/g, ' ein halb'],
+  },
   wordVariants: {
     dr: 'doktor',
     prof: 'professor',
@@ -53,24 +50,24 @@ export const GERMAN_RULES: LanguageRules = {
     gerne: 'gern',
     zwo: 'zwei',
   },
-  pronunciationRules: [
-    [/ph|^v/g, 'f'],
-    [/th/g, 't'],
-    [/dt/g, 'tt'],
-    [/a[iy]|ey/g, 'ei'],
-    [/ä|ae/g, 'e'],
-    [/oe/g, 'ö'],
-    [/(?<![aeq])ue/g, 'ü'],
-    [/([aeo])\1/g, '$1'],
-    [/(?<=[aeouöü])h(?=[lmnr])/g, ''],
-    [/ie(?=[dnb](?:e|$))/g, 'i'],
-    [/chs/g, 'x'],
-    [/(?<=^das)s$|(?<=^man)n$/, ''],
-    [/sst$/, 'st'],
-    [/d$/, 't'],
-    [/b$/, 'p'],
-    [/(?<![ni])g$/, 'k'],
-  ],
+  pronunciationRules: {
+    fSound: [/ph|^v/g, 'f'],
+    thAsT: [/th/g, 't'],
+    dtAsDoubleT: [/dt/g, 'tt'],
+    eiSound: [/a[iy]|ey/g, 'ei'],
+    umlautAAsE: [/ä|ae/g, 'e'],
+    spelledUmlautO: [/oe/g, 'ö'],
+    spelledUmlautU: [/(?<![aeq])ue/g, 'ü'],
+    doubledVowel: [/([aeo])\1/g, '$1'],
+    lengtheningH: [/(?<=[aeouöü])h(?=[lmnr])/g, ''],
+    longI: [/ie(?=[dnb](?:e|$))/g, 'i'],
+    chsAsX: [/chs/g, 'x'],
+    dassOrMann: [/(?<=^das)s$|(?<=^man)n$/, ''],
+    finalSst: [/sst$/, 'st'],
+    finalD: [/d$/, 't'],
+    finalB: [/b$/, 'p'],
+    finalG: [/(?<![ni])g$/, 'k'],
+  },
   negations:
     'nicht, nichts, nie, niemals, niemand, niemanden, niemandem, nirgends, nirgendwo, nein, kein, keine, keinen, keinem, keiner, keines, keins, ohne, weder, kaum',
   negationPrefixes: 'miss, ent',

@@ -1,7 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:οσ|ου|ησ|ο|η)(?![ά-ώ])/g;
-
 export const GREEK_RULES: LanguageRules = {
   correctPhrase: 'Σωστά',
   commands: {
@@ -17,19 +15,19 @@ export const GREEK_RULES: LanguageRules = {
   clauseOpeners: 'εγώ, εσύ, δεν, είμαι, είναι, τι, πώς, πού, ότι, αλλά, γιατί, αν, και',
   replyWords: 'ναι, όχι',
   genderEndings: 'ος/η, ός/ή, ος/α, ός/ά, ος/ο, ός/ό',
-  spellingRules: [[/ς/g, 'σ']],
-  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
+  spellingRules: { finalSigma: [/ς/g, 'σ'] },
+  expansionRules: { ordinalSuffix: [/(?<=\d)(?:οσ|ου|ησ|ο|η)(?![ά-ώ])/g, 'º'] },
   wordVariants: { εφτά: 'επτά', οχτώ: 'οκτώ', εννιά: 'εννέα', μια: 'μία', δυο: 'δύο', δε: 'δεν', κι: 'και' },
   hasUnmarkedCapitals: true,
-  pronunciationRules: [
-    [/αι/g, 'ε'],
-    [/αί/g, 'έ'],
-    [/[εο]ι|η|(?<![αεο])υ/g, 'ι'],
-    [/[εο]ί|ή|(?<![αεο])ύ/g, 'ί'],
-    [/ω/g, 'ο'],
-    [/ώ/g, 'ό'],
-    [/([βκλμνπρστ])\1/g, '$1'],
-  ],
+  pronunciationRules: {
+    eSound: [/αι/g, 'ε'],
+    stressedESound: [/αί/g, 'έ'],
+    iSound: [/[εο]ι|η|(?<![αεο])υ/g, 'ι'],
+    stressedISound: [/[εο]ί|ή|(?<![αεο])ύ/g, 'ί'],
+    oSound: [/ω/g, 'ο'],
+    stressedOSound: [/ώ/g, 'ό'],
+    doubledConsonant: [/([βκλμνπρστ])\1/g, '$1'],
+  },
   negations: 'δεν, μη, μην, όχι, ποτέ, τίποτα, κανείς, κανένας, καμία, κανένα, ούτε, χωρίς',
   negationPrefixes: 'α, ά, αν, αντι, δυσ, ξε',
   opposites: 'υπερ/υπέρ/υπο/υπό, εισ/εξ/εκ, ενδο/εξω, προ/μετα, πριν/μετά, ταχυ/βραδυ, αριστερ/δεξ, ανα/κατα',

@@ -1,29 +1,22 @@
-import type { LanguageRules, ReplacementRule } from './languageRules';
+import type { LanguageRules, ReplacementRules } from './languageRules';
 
-const INFINITIVE_MARKER_PATTERN =
-  /^\s*to (?!(?:the|an?|my|your|his|her|our|their|me|you|him|us|them|hundred|thousand|million)\b)(?=[a-z])/;
-const BRITISH_DIGRAPH_PATTERN =
-  /(?<=\bh|\bp|\ban|\bgyn|\bf|\bc|orthop)a(?=e[mdsc])|a(?=emi[ac])|\bo(?=e[ds])|(?<=rrh|pn|\bf|\bc)o(?=e[atl])/g;
-
-const CONTRACTION_RULES: ReplacementRule[] = [
-  [/\b(?:can't|cannot)\b/g, 'can not'],
-  [/\bwon't\b/g, 'will not'],
-  [/\bshan't\b/g, 'shall not'],
-  [/n't\b|(?<=\b(?:do|does|did|is|are|was|were|has|have|could|would|should))nt\b/g, ' not'],
-  [/\blet's\b/g, 'let us'],
-  [/'m\b/g, ' am'],
-  [/'re\b/g, ' are'],
-  [/'ve\b/g, ' have'],
-  [/'ll\b/g, ' will'],
-  [/'d(?= better| been)/g, ' had'],
-  [/'d\b/g, ' would'],
-  [/'s(?= got| been)/g, ' has'],
-  [/(?<=\b(?:it|s?he|that|t?here|what|where|when|who|how))'s\b/g, ' is'],
-  [/\bgonna\b/g, 'going to'],
-  [/\bwanna\b/g, 'want to'],
-];
-
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:st|nd|rd|th)\b/g;
+const CONTRACTION_RULES: ReplacementRules = {
+  contractedCanNot: [/\b(?:can't|cannot)\b/g, 'can not'],
+  contractedWillNot: [/\bwon't\b/g, 'will not'],
+  contractedShallNot: [/\bshan't\b/g, 'shall not'],
+  contractedNot: [/n't\b|(?<=\b(?:do|does|did|is|are|was|were|has|have|could|would|should))nt\b/g, ' not'],
+  contractedLetUs: [/\blet's\b/g, 'let us'],
+  contractedAm: [/'m\b/g, ' am'],
+  contractedAre: [/'re\b/g, ' are'],
+  contractedHave: [/'ve\b/g, ' have'],
+  contractedWill: [/'ll\b/g, ' will'],
+  contractedHad: [/'d(?= better| been)/g, ' had'],
+  contractedWould: [/'d\b/g, ' would'],
+  contractedHas: [/'s(?= got| been)/g, ' has'],
+  contractedIs: [/(?<=\b(?:it|s?he|that|t?here|what|where|when|who|how))'s\b/g, ' is'],
+  gonna: [/\bgonna\b/g, 'going to'],
+  wanna: [/\bwanna\b/g, 'want to'],
+};
 
 export const ENGLISH_RULES: LanguageRules = {
   correctPhrase: 'Correct',
@@ -50,23 +43,29 @@ export const ENGLISH_RULES: LanguageRules = {
     "sb's": "somebody's",
     "sb.'s": "somebody's",
   },
-  spellingRules: [
-    [/[àâä]/g, 'a'],
-    [/[éèêë]/g, 'e'],
-    [/[îï]/g, 'i'],
-    [/[ôö]/g, 'o'],
-    [/ç/g, 'c'],
-    [/ñ/g, 'n'],
-  ],
-  expansionRules: [
-    [/(?<=\b[a-z]{1,2}) squared\b/g, '2'],
-    [/ squared\b/g, '^2'],
-    [/\be\. ?g\b\.?/g, 'for example'],
-    [INFINITIVE_MARKER_PATTERN, ''],
-    [BRITISH_DIGRAPH_PATTERN, ''],
+  spellingRules: {
+    accentedA: [/[àâä]/g, 'a'],
+    accentedE: [/[éèêë]/g, 'e'],
+    accentedI: [/[îï]/g, 'i'],
+    accentedO: [/[ôö]/g, 'o'],
+    cedilla: [/ç/g, 'c'],
+    tilde: [/ñ/g, 'n'],
+  },
+  expansionRules: {
+    squaredSymbol: [/(?<=\b[a-z]{1,2}) squared\b/g, '2'],
+    squaredNumber: [/ squared\b/g, '^2'],
+    forExample: [/\be\. ?g\b\.?/g, 'for example'],
+    infinitiveMarker: [
+      /^\s*to (?!(?:the|an?|my|your|his|her|our|their|me|you|him|us|them|hundred|thousand|million)\b)(?=[a-z])/,
+      '',
+    ],
+    britishDigraph: [
+      /(?<=\bh|\bp|\ban|\bgyn|\bf|\bc|orthop)a(?=e[mdsc])|a(?=emi[ac])|\bo(?=e[ds])|(?<=rrh|pn|\bf|\bc)o(?=e[atl])/g,
+      '',
+    ],
     ...CONTRACTION_RULES,
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+    ordinalSuffix: [/(?<=\d)(?:st|nd|rd|th)\b/g, 'º'],
+  },
   wordVariants: {
     dr: 'doctor',
     mr: 'mister',

@@ -1,16 +1,14 @@
-import type { LanguageRules, ReplacementRule } from './languageRules';
+import type { LanguageRules, ReplacementRules } from './languageRules';
 
 /** Matches the words whose accent only separates them in writing from a word that sounds the same. */
-const DIACRITIC_ACCENT_RULES: ReplacementRule[] = [
-  [/^(qu|[dst])é$/, '$1e'],
-  [/^él$/, 'el'],
-  [/^([ms])í$/, '$1i'],
-  [/^tú$/, 'tu'],
-  [/^(m|cu)á(s|l|ndo|nto)$/, '$1a$2'],
-  [/^([cds])ó(mo|nde|lo)$/, '$1o$2'],
-];
-
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)\.?(?:o|a|er)\b/g;
+const DIACRITIC_ACCENT_RULES: ReplacementRules = {
+  monosyllableWithE: [/^(qu|[dst])é$/, '$1e'],
+  pronounEl: [/^él$/, 'el'],
+  monosyllableWithI: [/^([ms])í$/, '$1i'],
+  pronounTu: [/^tú$/, 'tu'],
+  functionWordWithA: [/^(m|cu)á(s|l|ndo|nto)$/, '$1a$2'],
+  functionWordWithO: [/^([cds])ó(mo|nde|lo)$/, '$1o$2'],
+};
 
 export const SPANISH_RULES: LanguageRules = {
   correctPhrase: 'Correcto',
@@ -28,7 +26,7 @@ export const SPANISH_RULES: LanguageRules = {
   replyWords: 'sí, no',
   placeholders: { algn: 'alguien', alg: 'alguien' },
   genderEndings: 'o/a, e/a, os/as, es/as, /a, /s, /es',
-  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
+  expansionRules: { ordinalSuffix: [/(?<=\d)\.?(?:o|a|er)\b/g, 'º'] },
   wordVariants: {
     sr: 'señor',
     sra: 'señora',
@@ -38,15 +36,15 @@ export const SPANISH_RULES: LanguageRules = {
     ud: 'usted',
     uds: 'ustedes',
   },
-  pronunciationRules: [
+  pronunciationRules: {
     ...DIACRITIC_ACCENT_RULES,
-    [/^hie/, 'ye'],
-    [/(?<!c)h/g, ''],
-    [/v/g, 'b'],
-    [/ll/g, 'y'],
-    [/g(?=[eéií])/g, 'j'],
-    [/z(?=[eéií])/g, 'c'],
-  ],
+    initialHie: [/^hie/, 'ye'],
+    silentH: [/(?<!c)h/g, ''],
+    vAsB: [/v/g, 'b'],
+    llAsY: [/ll/g, 'y'],
+    softG: [/g(?=[eéií])/g, 'j'],
+    zAsSoftC: [/z(?=[eéií])/g, 'c'],
+  },
   negations: 'no, nunca, jamás, nada, nadie, ningún, ninguno, ninguna, ni, sin, tampoco',
   negationPrefixes: 'mal, contra',
   opposites: 'sobre/sub/bajo, antes/después, izquierd/derech, en/des, ectomía/otomía/ostomía',

@@ -16,7 +16,7 @@ export const FINNISH_RULES: LanguageRules = {
   clauseOpeners: 'minä, sinä, hän, se, mitä, missä, kuinka, että, koska, jos, mutta, ja, entä',
   replyWords: 'kyllä, joo, ei',
   wordVariants: { mä: 'minä', sä: 'sinä', klo: 'kello' },
-  expansionRules: [DOTTED_TIME_RULE],
+  expansionRules: { dottedTime: DOTTED_TIME_RULE },
   negations: 'ei, en, et, emme, ette, eivät, älä, älkää, eikä, enkä, eikö, etkö, ettei, ilman, koskaan',
   negationPrefixes: 'epä',
   negationAffixes: 'ton, tön, ttom, ttöm, matta, mättä',

@@ -1,10 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-/** Matches the linker of a teen, which changes with the next letter: labing-isa, labindalawa, labimpito. */
-const TEEN_PREFIX_PATTERN = /(?<=\b|\bika)labi(?:ng|n|m)[- ]?/g;
-/** Matches the linker that joins a number to what it counts: "dalawang araw". */
-const NUMBER_LINKER_PATTERN = /(?<=isa|dalawa|tatlo|lima|pito|walo|pu|libo)ng\b(?! pu(?:ng)?\b)|(?<=daan)g\b/g;
-
 export const FILIPINO_RULES: LanguageRules = {
   correctPhrase: 'Tama',
   commands: {
@@ -19,22 +14,24 @@ export const FILIPINO_RULES: LanguageRules = {
   fillers: 'ah, ahm, eh, um, kuwan',
   clauseOpeners: 'ako, ikaw, siya, hindi, ano, saan, nasaan, kumusta, pero, dahil, kung, at',
   replyWords: 'oo, opo, hindi',
-  spellingRules: [
-    [/[áàâ]/g, 'a'],
-    [/[éèê]/g, 'e'],
-    [/[íìî]/g, 'i'],
-    [/[óòô]/g, 'o'],
-    [/[úùû]/g, 'u'],
-    [TEEN_PREFIX_PATTERN, 'labing'],
-    [/(?<=dalawa|lima)mpu/g, 'ng pu'],
-    [/(?<=tatl|pit|wal)umpu/g, 'ong pu'],
-    [/\bna ?raan/g, 'na daan'],
-  ],
-  expansionRules: [
-    [/\bika(?=apat|lima|anim|pito|walo|siyam|sampu|labing|dalawa)/g, 'ika '],
-    [NUMBER_LINKER_PATTERN, ''],
-    [/(?<=libo|daa)'t\b/g, ' at'],
-  ],
+  spellingRules: {
+    accentedA: [/[áàâ]/g, 'a'],
+    accentedE: [/[éèê]/g, 'e'],
+    accentedI: [/[íìî]/g, 'i'],
+    accentedO: [/[óòô]/g, 'o'],
+    accentedU: [/[úùû]/g, 'u'],
+    // Matches the linker of a teen, which changes with the next letter: labing-isa, labindalawa, labimpito.
+    teenPrefix: [/(?<=\b|\bika)labi(?:ng|n|m)[- ]?/g, 'labing'],
+    fusedTensAfterA: [/(?<=dalawa|lima)mpu/g, 'ng pu'],
+    fusedTensAfterO: [/(?<=tatl|pit|wal)umpu/g, 'ong pu'],
+    hundredAfterLinker: [/\bna ?raan/g, 'na daan'],
+  },
+  expansionRules: {
+    ordinalPrefix: [/\bika(?=apat|lima|anim|pito|walo|siyam|sampu|labing|dalawa)/g, 'ika '],
+    // Matches the linker that joins a number to what it counts: "dalawang araw".
+    numberLinker: [/(?<=isa|dalawa|tatlo|lima|pito|walo|pu|libo)ng\b(?! pu(?:ng)?\b)|(?<=daan)g\b/g, ''],
+    contractedAnd: [/(?<=libo|daa)'t\b/g, ' at'],
+  },
   wordVariants: { di: 'hindi', rin: 'din', raw: 'daw', kamusta: 'kumusta', wag: 'huwag', daa: 'daan' },
   negations: 'hindi, wala, walang, huwag, ayaw, ayoko, ayokong',
   opposites: 'taas/baba, loob/labas, bago/pagkatapos, kaliwa/kanan',

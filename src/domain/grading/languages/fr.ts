@@ -1,50 +1,48 @@
-import type { LanguageRules, ReplacementRule } from './languageRules';
+import type { LanguageRules, ReplacementRules } from './languageRules';
 
 /** Capitals and digits stand for sounds, so that later rules leave them alone. */
-const PRONUNCIATION_RULES: ReplacementRule[] = [
+const PRONUNCIATION_RULES: ReplacementRules = {
   // Words whose last consonant is pronounced, and words whose "e" is not mute.
-  [/^sept$/, 'sèT'],
-  [/^(di|si)x$/, '$1S'],
-  [/^(fil|our|o|sen|bu|mar|vi|hélà|maï)s$/, '$1S'],
-  [/^(hui|bu|ne|oues|bru)t$/, '$1T'],
-  [/^sud$/, 'suD'],
-  [/(?<=^|')(?:est?|et|ai)$/, 'é'],
-  [/^([cdlmst])es$/, '$1é'],
-  [/^(m|f|v|ch|hi|fi|hiv|am|enf|canc)ers?$/, '$1èr'],
+  sept: [/^sept$/, 'sèT'],
+  pronouncedFinalX: [/^(di|si)x$/, '$1S'],
+  pronouncedFinalS: [/^(fil|our|o|sen|bu|mar|vi|hélà|maï)s$/, '$1S'],
+  pronouncedFinalT: [/^(hui|bu|ne|oues|bru)t$/, '$1T'],
+  pronouncedFinalD: [/^sud$/, 'suD'],
+  closedEWord: [/(?<=^|')(?:est?|et|ai)$/, 'é'],
+  pluralDeterminer: [/^([cdlmst])es$/, '$1é'],
+  pronouncedFinalR: [/^(m|f|v|ch|hi|fi|hiv|am|enf|canc)ers?$/, '$1èr'],
   // Consonants whose sound depends on the next letter.
-  [/'/g, ''],
-  [/ph/g, 'f'],
-  [/mpt/g, 'nt'],
-  [/ch/g, 'C'],
-  [/ç|ss|s?c(?=[eéèêiîy])/g, 'S'],
-  [/(?<=[aàâeéèêiîoôuûy])s(?=[aâeéèêiîoôuy])/g, 'Z'],
-  [/ge(?=[ao])|g(?=[eéèêiy])/g, 'j'],
-  [/(?<=n)[cg]s?$|gts?$/, ''],
-  [/qu?|c/g, 'k'],
-  [/h/g, ''],
-  [/(?<!^[mv])ill|(?<=[aeu])ils?$/g, 'Y'],
+  apostrophe: [/'/g, ''],
+  phAsF: [/ph/g, 'f'],
+  silentP: [/mpt/g, 'nt'],
+  chSound: [/ch/g, 'C'],
+  sSound: [/ç|ss|s?c(?=[eéèêiîy])/g, 'S'],
+  sBetweenVowels: [/(?<=[aàâeéèêiîoôuûy])s(?=[aâeéèêiîoôuy])/g, 'Z'],
+  softG: [/ge(?=[ao])|g(?=[eéèêiy])/g, 'j'],
+  silentFinalCOrG: [/(?<=n)[cg]s?$|gts?$/, ''],
+  kSound: [/qu?|c/g, 'k'],
+  silentH: [/h/g, ''],
+  ySound: [/(?<!^[mv])ill|(?<=[aeu])ils?$/g, 'Y'],
   // Endings. The consonant goes before the mute "e", so that "petit" and "petite" stay different.
-  [/(?:er|ez|ée)s?$/, 'é'],
-  [/ets?$/, 'è'],
-  [/(?<=.)[dpt]?[sx]?$/, ''],
+  closedEEnding: [/(?:er|ez|ée)s?$/, 'é'],
+  openEEnding: [/ets?$/, 'è'],
+  silentFinalConsonants: [/(?<=.)[dpt]?[sx]?$/, ''],
   // Vowels.
-  [/[àâ]/g, 'a'],
-  [/î/g, 'i'],
-  [/[ùû]/g, 'u'],
-  [/oeu/g, 'eu'],
-  [/(?<=i)en$|(?:[ae]?i|y)[mn](?![aeéèêioôuymnY])/g, 'I'],
-  [/[ae][mn](?![aeéèêioôuymnY])/g, 'A'],
-  [/o[mn](?![aeéèêioôuymnYI])/g, 'O'],
-  [/un$/, 'U'],
-  [/e?au|o$/g, 'ô'],
-  [/[ae]i|ê|e(?=[ST]|ll|nn|tt|r[^aeéèiou]|[klr]$)/g, 'è'],
-  [/([a-z])\1/g, '$1'],
-  [/(?<=[aeéèioôuyAIOUY].*)e$/, ''],
-  [/S/g, 's'],
-  [/T/g, 't'],
-];
-
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)\.?(?:ère|ème|eme|er|re|e)\b/g;
+  accentedA: [/[àâ]/g, 'a'],
+  accentedI: [/î/g, 'i'],
+  accentedU: [/[ùû]/g, 'u'],
+  oeuAsEu: [/oeu/g, 'eu'],
+  nasalI: [/(?<=i)en$|(?:[ae]?i|y)[mn](?![aeéèêioôuymnY])/g, 'I'],
+  nasalA: [/[ae][mn](?![aeéèêioôuymnY])/g, 'A'],
+  nasalO: [/o[mn](?![aeéèêioôuymnYI])/g, 'O'],
+  nasalU: [/un$/, 'U'],
+  closedO: [/e?au|o$/g, 'ô'],
+  openE: [/[ae]i|ê|e(?=[ST]|ll|nn|tt|r[^aeéèiou]|[klr]$)/g, 'è'],
+  doubledLetter: [/([a-z])\1/g, '$1'],
+  muteFinalE: [/(?<=[aeéèioôuyAIOUY].*)e$/, ''],
+  sPlaceholder: [/S/g, 's'],
+  tPlaceholder: [/T/g, 't'],
+};
 
 export const FRENCH_RULES: LanguageRules = {
   correctPhrase: 'Correct',
@@ -63,15 +61,15 @@ export const FRENCH_RULES: LanguageRules = {
   placeholders: { qn: "quelqu'un", qqn: "quelqu'un", qc: 'quelque chose', qch: 'quelque chose', qqch: 'quelque chose' },
   genderEndings:
     'eur/euse, eux/euse, teur/trice, eur/rice, ier/ière, er/ère, if/ive, f/ve, x/se, en/enne, /e, /ne, /le, /te, /sse, /s',
-  spellingRules: [
-    [/œ/g, 'oe'],
-    [/æ/g, 'ae'],
-    [/(?<=[ao])î/g, 'i'],
-  ],
-  expansionRules: [
-    [/\b([cdjlmnst]|qu)'/g, '$1 '],
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+  spellingRules: {
+    ligatureOe: [/œ/g, 'oe'],
+    ligatureAe: [/æ/g, 'ae'],
+    optionalCircumflex: [/(?<=[ao])î/g, 'i'],
+  },
+  expansionRules: {
+    elision: [/\b([cdjlmnst]|qu)'/g, '$1 '],
+    ordinalSuffix: [/(?<=\d)\.?(?:ère|ème|eme|er|re|e)\b/g, 'º'],
+  },
   wordVariants: { dr: 'docteur', mme: 'madame', mlle: 'mademoiselle', st: 'saint', ste: 'sainte', clef: 'clé' },
   hasUnmarkedCapitals: true,
   pronunciationRules: PRONUNCIATION_RULES,

@@ -1,18 +1,10 @@
-import type { LanguageRules, ReplacementRule } from './languageRules';
-
-const VOWEL_POINT_PATTERN = /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g;
-const ABBREVIATION_MARK_PATTERN = /(?<=[א-ת])["״](?=[א-ת])/g;
-/** Matches "and" where it is attached to a number word. */
-const ATTACHED_CONNECTOR_PATTERN = /(?<= )ו(?=אח[דת]|ש[נת]י|שלוש|ארבע|חמי?ש|שי?ש|שבע|שמונ|תשע|עשר|מא[הת]|חצי|רבע)/g;
-
-const HIRIQ_BEFORE_DAGESH_PATTERN = /\u05b4(?=[\u05bc-\u05c2]*[א-טך-ת][\u05b0-\u05bb]?\u05bc)/g;
-const KUBUTZ_OR_BARE_HOLAM_PATTERN = /\u05bb|(?<!ו)\u05b9(?![\u05bc-\u05c2]*[אה])/g;
+import type { LanguageRules, ReplacementRules } from './languageRules';
 
 /** Text without vowel points spells some vowels with an extra letter. */
-const FULL_SPELLING_RULES: ReplacementRule[] = [
-  [HIRIQ_BEFORE_DAGESH_PATTERN, 'י'],
-  [KUBUTZ_OR_BARE_HOLAM_PATTERN, 'ו'],
-];
+const FULL_SPELLING_RULES: ReplacementRules = {
+  hiriqBeforeDagesh: [/\u05b4(?=[\u05bc-\u05c2]*[א-טך-ת][\u05b0-\u05bb]?\u05bc)/g, 'י'],
+  kubutzOrBareHolam: [/\u05bb|(?<!ו)\u05b9(?![\u05bc-\u05c2]*[אה])/g, 'ו'],
+};
 
 export const HEBREW_RULES: LanguageRules = {
   correctPhrase: 'נכון',
@@ -29,13 +21,16 @@ export const HEBREW_RULES: LanguageRules = {
   clauseOpeners: 'אני, אתה, את, הוא, היא, זה, לא, מה, איך, איפה, אבל, כי',
   replyWords: 'כן, לא',
   genderEndings: '/ה, /ת, /ית',
-  spellingRules: [
-    [VOWEL_POINT_PATTERN, ''],
-    [ABBREVIATION_MARK_PATTERN, ''],
-    [/׳/g, "'"],
-  ],
+  spellingRules: {
+    vowelPoint: [/[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g, ''],
+    abbreviationMark: [/(?<=[א-ת])["״](?=[א-ת])/g, ''],
+    geresh: [/׳/g, "'"],
+  },
   unmarkedSpellingRules: FULL_SPELLING_RULES,
-  expansionRules: [[ATTACHED_CONNECTOR_PATTERN, 'ו ']],
+  expansionRules: {
+    // Matches "and" where it is attached to a number word.
+    attachedConnector: [/(?<= )ו(?=אח[דת]|ש[נת]י|שלוש|ארבע|חמי?ש|שי?ש|שבע|שמונ|תשע|עשר|מא[הת]|חצי|רבע)/g, 'ו '],
+  },
   wordVariants: { דר: 'דוקטור', שתים: 'שתיים', שנים: 'שניים' },
   negations: 'לא, ולא, שלא, אל, בלי, ללא, בלתי, אי, אף, מעולם, כלום',
   negationPrefixes: 'אין, אינ, ואין, שאין',

@@ -1,9 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const NUKTA_PATTERN = /\u093c/g;
-/** Matches the spellings of a nasal that can also be written as an anusvara: हिन्दी and हिंदी. */
-const NASAL_PATTERN = /\u0901|[ङञणन]\u094d(?=[क-घच-झट-ढत-ध])|म\u094d(?=[प-भ])/g;
-
 export const HINDI_RULES: LanguageRules = {
   correctPhrase: 'सही',
   commands: {
@@ -18,14 +14,15 @@ export const HINDI_RULES: LanguageRules = {
   fillers: 'अं, उम, उम्म, हम्म, अह',
   clauseOpeners: 'मैं, मुझे, आप, तुम, यह, वह, क्या, कि, लेकिन, क्योंकि, अगर, और',
   replyWords: 'हाँ, हां, जी, नहीं',
-  spellingRules: [
-    [NUKTA_PATTERN, ''],
-    [NASAL_PATTERN, '\u0902'],
-    [/(?<=[\u0900-\u094c])ये/g, 'ए'],
-    [/(?<=[\u0900-\u094c])यी/g, 'ई'],
-  ],
+  spellingRules: {
+    nukta: [/\u093c/g, ''],
+    // Matches the spellings of a nasal that can also be written as an anusvara: हिन्दी and हिंदी.
+    nasal: [/\u0901|[ङञणन]\u094d(?=[क-घच-झट-ढत-ध])|म\u094d(?=[प-भ])/g, '\u0902'],
+    glideBeforeE: [/(?<=[\u0900-\u094c])ये/g, 'ए'],
+    glideBeforeI: [/(?<=[\u0900-\u094c])यी/g, 'ई'],
+  },
   wordVariants: { छः: 'छह', छे: 'छह', डॉ: 'डॉक्टर' },
-  expansionRules: [[/ानवे/g, 'ानबे']],
+  expansionRules: { ninetiesEnding: [/ानवे/g, 'ानबे'] },
   negations: 'नहीं, नही, न, ना, मत, बिना, बगैर',
   negationPrefixes: 'अ, अन, ना, बे, गैर, निर, नि, दुर',
   opposites: 'ऊपर/नीचे, पहले/बाद, अंदर/बाहर, उच्च/निम्न, बाएं/दाएं, बायां/दायां, बाईं/दाईं',

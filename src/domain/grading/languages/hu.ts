@@ -16,7 +16,7 @@ export const HUNGARIAN_RULES: LanguageRules = {
   replyWords: 'igen, nem',
   placeholders: { vki: 'valaki', vmi: 'valami', vkit: 'valakit', vmit: 'valamit', vkinek: 'valakinek' },
   wordVariants: { dr: 'doktor', db: 'darab' },
-  pronunciationRules: [[/ly/g, 'j']],
+  pronunciationRules: { lyAsJ: [/ly/g, 'j'] },
   negations: 'nem, ne, sem, se, nincs, nincsen, nincsenek, sincs, soha, semmi, semmit, senki, sehol, nélkül',
   negationAffixes: 'tlan, tlen, talan, telen, mentes',
   opposites: 'be/ki, fel/le, túl/alul, felső/alsó, előtt/után, bal/jobb',

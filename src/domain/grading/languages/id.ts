@@ -1,9 +1,6 @@
 import type { LanguageRules } from './languageRules';
 import { DOTTED_TIME_RULE } from './sharedRules';
 
-const RUPIAH_AMOUNT_PATTERN = /\brp\.? ?(\d+(?:[.,]\d+)*)/g;
-const RINGGIT_AMOUNT_PATTERN = /\brm ?(\d+(?:[.,]\d+)*)/g;
-
 export const INDONESIAN_RULES: LanguageRules = {
   correctPhrase: 'Benar',
   commands: {
@@ -18,12 +15,12 @@ export const INDONESIAN_RULES: LanguageRules = {
   fillers: 'eh, em, emm, ee, anu',
   clauseOpeners: 'saya, aku, anda, kamu, awak, ini, itu, apa, siapa, di mana, tetapi, tapi, karena, kerana, kalau, dan',
   replyWords: 'ya, tidak',
-  expansionRules: [
-    [RUPIAH_AMOUNT_PATTERN, '$1 rupiah'],
-    [RINGGIT_AMOUNT_PATTERN, '$1 ringgit'],
-    DOTTED_TIME_RULE,
-    [/\bke-?(\d+)/g, '$1º'],
-  ],
+  expansionRules: {
+    rupiahAmount: [/\brp\.? ?(\d+(?:[.,]\d+)*)/g, '$1 rupiah'],
+    ringgitAmount: [/\brm ?(\d+(?:[.,]\d+)*)/g, '$1 ringgit'],
+    dottedTime: DOTTED_TIME_RULE,
+    ordinalPrefix: [/\bke-?(\d+)/g, '$1º'],
+  },
   wordVariants: { tak: 'tidak', nggak: 'tidak', gak: 'tidak' },
   negations: 'tidak, bukan, belum, jangan, tanpa, tiada, takkan',
   negationPrefixes: 'nir, tuna, ketidak',

@@ -1,7 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)[oa]\b|(?<=\b(?:\d|10))°(?! ?c\b)/g;
-
 export const ITALIAN_RULES: LanguageRules = {
   correctPhrase: 'Giusto',
   commands: {
@@ -25,19 +23,19 @@ export const ITALIAN_RULES: LanguageRules = {
     qlco: 'qualcosa',
   },
   genderEndings: 'o/a, e/a, i/e, tore/trice, e/essa',
-  expansionRules: [
-    [/\bun'/g, 'una '],
-    [/'/g, ' '],
-    [/tré/g, 'tre'],
-    [/centott/g, 'centoott'],
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+  expansionRules: {
+    elidedUna: [/\bun'/g, 'una '],
+    elision: [/'/g, ' '],
+    accentedTre: [/tré/g, 'tre'],
+    elidedCento: [/centott/g, 'centoott'],
+    ordinalSuffix: [/(?<=\d)[oa]\b|(?<=\b(?:\d|10))°(?! ?c\b)/g, 'º'],
+  },
   wordVariants: { sig: 'signor', dott: 'dottor', dr: 'dottor', prof: 'professor' },
-  pronunciationRules: [
-    [/(?<![cg])h/g, ''],
-    [/cie/g, 'ce'],
-    [/é$/, 'è'],
-  ],
+  pronunciationRules: {
+    silentH: [/(?<![cg])h/g, ''],
+    silentI: [/cie/g, 'ce'],
+    finalAcuteAccent: [/é$/, 'è'],
+  },
   negations: 'non, no, mai, niente, nulla, nessuno, nessun, nessuna, né, senza, neanche, nemmeno, neppure, mica',
   negationPrefixes: 's, mal, contro',
   opposites: 'sopra/sovra/sotto, prima/dopo, sinistr/destr, ectomia/otomia/ostomia',

@@ -2,9 +2,6 @@ import { convertToHiragana } from '../text/kana';
 
 import type { LanguageRules } from './languageRules';
 
-/** Matches the optional length mark at the end of a long loanword: コンピューター and コンピュータ. */
-const FINAL_LENGTH_MARK_PATTERN = /(?<=[ぁ-ゖー]{3}[たださざらなばぱゃぃり])ー$/g;
-
 export const JAPANESE_RULES: LanguageRules = {
   correctPhrase: '正解',
   commands: {
@@ -21,7 +18,10 @@ export const JAPANESE_RULES: LanguageRules = {
   replyWords: 'はい, いいえ',
   isUnspaced: true,
   convertScript: convertToHiragana,
-  expansionRules: [[FINAL_LENGTH_MARK_PATTERN, '']],
+  expansionRules: {
+    // Matches the optional length mark at the end of a long loanword: コンピューター and コンピュータ.
+    finalLengthMark: [/(?<=[ぁ-ゖー]{3}[たださざらなばぱゃぃり])ー$/g, ''],
+  },
   negationAffixes: 'ない, なく, なかっ, なけれ, ません, ず, るな, いいえ, 不, 無, 非, 未',
   opposites: [
     '高/低, 上/下, 内/外, 前/後, 入/出/退, 左/右, 増/減, 開/閉, 大/小, 東/西, 南/北',

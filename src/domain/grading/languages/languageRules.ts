@@ -3,6 +3,9 @@ export type TermList = string;
 
 export type ReplacementRule = readonly [pattern: RegExp, replacement: string];
 
+/** Applied in the order of the entries. Each key names what its pattern matches. */
+export type ReplacementRules = Record<string, ReplacementRule>;
+
 /** REGRADE is "I was right". */
 export type VoiceCommand = 'SKIP' | 'REPEAT' | 'PAUSE' | 'STOP' | 'DONT_KNOW' | 'REGRADE';
 
@@ -29,21 +32,21 @@ export interface LanguageRules {
   /** True if the script puts no spaces between words. */
   isUnspaced?: boolean;
   /** The exceptions to the default case mapping of Unicode. */
-  lowercaseRules?: ReplacementRule[];
+  lowercaseRules?: ReplacementRules;
   /** Converts lowercase text to the script in which it is compared. */
   convertScript?: (text: string) => string;
   /** Removes optional marks and unifies spelling variants. Applied to the whole text after `convertScript`. */
-  spellingRules?: ReplacementRule[];
+  spellingRules?: ReplacementRules;
   /** Derives a second spelling from the marks of an accepted form, before folding removes them. */
-  unmarkedSpellingRules?: ReplacementRule[];
+  unmarkedSpellingRules?: ReplacementRules;
   /** Expands contractions and marks ordinal digits with "º". Applied to the whole text after `spellingRules`. */
-  expansionRules?: ReplacementRule[];
+  expansionRules?: ReplacementRules;
   /** The standard form of single words that are abbreviations or variants. */
   wordVariants?: Record<string, string>;
   /** True if text in capitals is commonly written without its accents. */
   hasUnmarkedCapitals?: boolean;
   /** Applied in order to each word, so that only words that sound the same get the same result. */
-  pronunciationRules?: ReplacementRule[];
+  pronunciationRules?: ReplacementRules;
 
   negations?: TermList;
   /** Negations that begin a word. The Greek and Latin ones apply to every language. */

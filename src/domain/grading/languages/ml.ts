@@ -1,22 +1,22 @@
-import type { LanguageRules, ReplacementRule } from './languageRules';
+import type { LanguageRules, ReplacementRules } from './languageRules';
 
 /** A consonant, a virama and a zero-width joiner are the older encoding of a chillu letter. Folding drops the joiner. */
-const CHILLU_RULES: ReplacementRule[] = [
-  [/ൺ/g, 'ണ്'],
-  [/ൻ/g, 'ന്'],
-  [/ർ/g, 'ര്'],
-  [/ൽ/g, 'ല്'],
-  [/ൾ/g, 'ള്'],
-];
+const CHILLU_RULES: ReplacementRules = {
+  chilluNn: [/ൺ/g, 'ണ്'],
+  chilluN: [/ൻ/g, 'ന്'],
+  chilluR: [/ർ/g, 'ര്'],
+  chilluL: [/ൽ/g, 'ല്'],
+  chilluLl: [/ൾ/g, 'ള്'],
+};
 
 /** Separates a number word from the tens or hundreds that its first vowel has fused with: ഇരുപത്തിയഞ്ച്, ഇരുപത്തഞ്ച്. */
-const NUMBER_SANDHI_RULES: ReplacementRule[] = [
-  [/(?<=\S)(പത്ത|റ്റ)(?:ിയ)?ൊ(?=ന്ന്|[മന]്പത)/g, '$1ി ഒ'],
-  [/(പത്ത|റ്റ)(?:ിയ)?(?=ഞ്ച്)/g, '$1ി അ'],
-  [/(പത്ത|റ്റ)(?:ിയ)?ാ(?=റ്)/g, '$1ി ആ'],
-  [/(പത്ത|റ്റ)(?:ിയ)?േ(?=ഴ്)/g, '$1ി ഏ'],
-  [/(പത്ത|റ്റ)(?:ിയ)?െ(?=ട്ട്)/g, '$1ി എ'],
-];
+const NUMBER_SANDHI_RULES: ReplacementRules = {
+  fusedOneOrNine: [/(?<=\S)(പത്ത|റ്റ)(?:ിയ)?ൊ(?=ന്ന്|[മന]്പത)/g, '$1ി ഒ'],
+  fusedFive: [/(പത്ത|റ്റ)(?:ിയ)?(?=ഞ്ച്)/g, '$1ി അ'],
+  fusedSix: [/(പത്ത|റ്റ)(?:ിയ)?ാ(?=റ്)/g, '$1ി ആ'],
+  fusedSeven: [/(പത്ത|റ്റ)(?:ിയ)?േ(?=ഴ്)/g, '$1ി ഏ'],
+  fusedEight: [/(പത്ത|റ്റ)(?:ിയ)?െ(?=ട്ട്)/g, '$1ി എ'],
+};
 
 export const MALAYALAM_RULES: LanguageRules = {
   correctPhrase: 'ശരി',
@@ -32,7 +32,7 @@ export const MALAYALAM_RULES: LanguageRules = {
   fillers: 'ഉം, ങും, മ്മ്, ഹും',
   clauseOpeners: 'ഞാൻ, എനിക്ക്, നിങ്ങൾ, ഇത്, അത്, പക്ഷേ',
   replyWords: 'അതെ, ഇല്ല, അല്ല',
-  spellingRules: [...CHILLU_RULES, [/\u0d4c/g, '\u0d57']],
+  spellingRules: { ...CHILLU_RULES, archaicAuSign: [/\u0d4c/g, '\u0d57'] },
   expansionRules: NUMBER_SANDHI_RULES,
   negations: 'വേണ്ട, വയ്യ',
   negationPrefixes: 'അ, നിർ, ദുർ',

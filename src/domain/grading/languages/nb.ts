@@ -1,9 +1,6 @@
 import type { LanguageRules } from './languageRules';
 import { DOTTED_TIME_RULE } from './sharedRules';
 
-/** Matches "fireogtyve", which puts the ones before the tens. */
-const INVERTED_NUMBER_PATTERN = /(en|to|tre|fire|fem|seks|sju|syv|åtte|ni)og(tyve|tjue|tredve|[a-zøå]+ti)\b/g;
-
 export const NORWEGIAN_RULES: LanguageRules = {
   correctPhrase: 'Riktig',
   commands: {
@@ -18,16 +15,20 @@ export const NORWEGIAN_RULES: LanguageRules = {
   fillers: 'eh, øh, øhm, æh',
   clauseOpeners: 'jeg, du, han, hun, vi, det, hvordan, hva, hvor, men, fordi, hvis, og',
   replyWords: 'ja, nei',
-  spellingRules: [[/é/g, 'e']],
+  spellingRules: { accentedE: [/é/g, 'e'] },
   wordVariants: { kl: 'klokken', klokka: 'klokken', dr: 'doktor', nr: 'nummer', syv: 'sju', fram: 'frem' },
-  pronunciationRules: [
-    [/^hv/, 'v'],
-    [/^[hgl]j/, 'j'],
-    [/^skj/, 'sj'],
-    [/([ln])d$/, '$1$1'],
-    [/rd$/, 'r'],
-  ],
-  expansionRules: [[INVERTED_NUMBER_PATTERN, '$2 $1'], DOTTED_TIME_RULE],
+  pronunciationRules: {
+    silentH: [/^hv/, 'v'],
+    silentLetterBeforeJ: [/^[hgl]j/, 'j'],
+    sjSound: [/^skj/, 'sj'],
+    silentDAfterLOrN: [/([ln])d$/, '$1$1'],
+    silentDAfterR: [/rd$/, 'r'],
+  },
+  expansionRules: {
+    // Matches "fireogtyve", which puts the ones before the tens.
+    invertedNumber: [/(en|to|tre|fire|fem|seks|sju|syv|åtte|ni)og(tyve|tjue|tredve|[a-zøå]+ti)\b/g, '$2 $1'],
+    dottedTime: DOTTED_TIME_RULE,
+  },
   negations: 'ikke, ingen, intet, ingenting, aldri, nei, uten, verken, hverken',
   negationPrefixes: 'u, mis',
   negationAffixes: 'løs, fri',

@@ -1,9 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:e|de|ste)\b/g;
-const TIME_PERIOD_PATTERN = /(?<=\d)\.(?=\d\d uur)/g;
-const CONNECTOR_WITHOUT_DIAERESIS_PATTERN = /(?<=twee|drie)en(?=[a-z]+tig)/g;
-
 export const DUTCH_RULES: LanguageRules = {
   correctPhrase: 'Goed',
   commands: {
@@ -19,22 +15,22 @@ export const DUTCH_RULES: LanguageRules = {
   clauseOpeners: 'ik, jij, je, u, hij, zij, we, wij, hoe, wat, waar, dat, omdat, als, maar, en',
   replyWords: 'ja, nee',
   placeholders: { iem: 'iemand', iemd: 'iemand' },
-  expansionRules: [
-    [TIME_PERIOD_PATTERN, ':'],
-    [/(?<!\w)'t\b/g, 'het'],
-    [/(?<!\w)'n\b/g, 'een'],
-    [/\b([mz])'n\b/g, '$1ijn'],
-    [CONNECTOR_WITHOUT_DIAERESIS_PATTERN, 'ën'],
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+  expansionRules: {
+    periodInClockTime: [/(?<=\d)\.(?=\d\d uur)/g, ':'],
+    contractedHet: [/(?<!\w)'t\b/g, 'het'],
+    contractedEen: [/(?<!\w)'n\b/g, 'een'],
+    contractedPossessive: [/\b([mz])'n\b/g, '$1ijn'],
+    connectorWithoutDiaeresis: [/(?<=twee|drie)en(?=[a-z]+tig)/g, 'ën'],
+    ordinalSuffix: [/(?<=\d)(?:e|de|ste)\b/g, 'º'],
+  },
   wordVariants: { dr: 'dokter', mevr: 'mevrouw', nr: 'nummer', één: 'een' },
-  pronunciationRules: [
-    [/ij/g, 'ei'],
-    [/[ao]uw?/g, 'ou'],
-    [/ch/g, 'g'],
-    [/dt?$/, 't'],
-    [/b$/, 'p'],
-  ],
+  pronunciationRules: {
+    ijAsEi: [/ij/g, 'ei'],
+    ouSound: [/[ao]uw?/g, 'ou'],
+    chAsG: [/ch/g, 'g'],
+    finalD: [/dt?$/, 't'],
+    finalB: [/b$/, 'p'],
+  },
   negations: 'niet, geen, nooit, niets, niks, niemand, nergens, nee, zonder, noch',
   negationPrefixes: 'on, wan, mis',
   negationAffixes: 'loos, loze, vrij, onge',

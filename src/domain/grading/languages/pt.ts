@@ -1,8 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)\.?[oa]\b/g;
-const REAL_AMOUNT_PATTERN = /r\$ ?(\d+(?:[.,]\d+)*)/g;
-
 export const PORTUGUESE_RULES: LanguageRules = {
   correctPhrase: 'Correto',
   commands: {
@@ -19,20 +16,20 @@ export const PORTUGUESE_RULES: LanguageRules = {
   replyWords: 'sim, não',
   placeholders: { alg: 'alguém' },
   genderEndings: 'o/a, e/a, os/as, /a, /s',
-  expansionRules: [
-    [REAL_AMOUNT_PATTERN, '$1 reais'],
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+  expansionRules: {
+    realAmount: [/r\$ ?(\d+(?:[.,]\d+)*)/g, '$1 reais'],
+    ordinalSuffix: [/(?<=\d)\.?[oa]\b/g, 'º'],
+  },
   wordVariants: { sr: 'senhor', sra: 'senhora', dr: 'doutor', dra: 'doutora', pra: 'para', tá: 'está', tô: 'estou' },
-  pronunciationRules: [
-    [/^h/, ''],
-    [/ch/g, 'x'],
-    [/(?<=[aáeéêiíoóôuú])s(?=[aáãeéêiíoóôuú])/g, 'z'],
-    [/ç|ss|s?c(?=[eéêií])/g, 's'],
-    [/g(?=[eéêií])/g, 'j'],
-    [/z$/, 's'],
-    [/(?<=[aeio])l(?![aáãeéêiíoóôuúh])/g, 'u'],
-  ],
+  pronunciationRules: {
+    silentH: [/^h/, ''],
+    chAsX: [/ch/g, 'x'],
+    sBetweenVowels: [/(?<=[aáeéêiíoóôuú])s(?=[aáãeéêiíoóôuú])/g, 'z'],
+    sSound: [/ç|ss|s?c(?=[eéêií])/g, 's'],
+    softG: [/g(?=[eéêií])/g, 'j'],
+    finalZ: [/z$/, 's'],
+    vocalizedL: [/(?<=[aeio])l(?![aáãeéêiíoóôuúh])/g, 'u'],
+  },
   negations: 'não, nunca, jamais, nada, ninguém, nenhum, nenhuma, nem, sem, tampouco',
   negationPrefixes: 'mal, contra',
   opposites: 'sobre/sub/sob, antes/depois, pré/pós, esquerd/direit, ectomia/otomia/ostomia',

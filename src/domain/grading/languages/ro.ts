@@ -1,8 +1,5 @@
 import type { LanguageRules } from './languageRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-(?:lea|a)\b/g;
-const LINKER_AFTER_NUMBER_PATTERN = /(?<=\d|zeci|zeci și \S{1,6}|sut[ăe]|mi[ei]) de\b/g;
-
 export const ROMANIAN_RULES: LanguageRules = {
   correctPhrase: 'Corect',
   commands: {
@@ -18,16 +15,16 @@ export const ROMANIAN_RULES: LanguageRules = {
   clauseOpeners: 'eu, tu, nu, sunt, este, am, ce, cum, unde, că, dar, dacă, și',
   replyWords: 'da, nu',
   genderEndings: 'u/ă, /ă, /a',
-  spellingRules: [
-    [/ş/g, 'ș'],
-    [/ţ/g, 'ț'],
-  ],
-  expansionRules: [
-    [LINKER_AFTER_NUMBER_PATTERN, ''],
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+  spellingRules: {
+    cedillaS: [/ş/g, 'ș'],
+    cedillaT: [/ţ/g, 'ț'],
+  },
+  expansionRules: {
+    linkerAfterNumber: [/(?<=\d|zeci|zeci și \S{1,6}|sut[ăe]|mi[ei]) de\b/g, ''],
+    ordinalSuffix: [/(?<=\d)-(?:lea|a)\b/g, 'º'],
+  },
   wordVariants: { dl: 'domnul', dna: 'doamna', dr: 'doctor', dvs: 'dumneavoastră' },
-  pronunciationRules: [[/â/g, 'î']],
+  pronunciationRules: { centralVowel: [/â/g, 'î'] },
   negations: 'nu, n, niciodată, nimic, nimeni, niciun, nicio, nici, nicăieri, fără',
   negationPrefixes: 'ne, contra',
   opposites: 'supra/sub, înainte/după, stâng/drept/dreapt, în/des',

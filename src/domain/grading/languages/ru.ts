@@ -1,10 +1,6 @@
 import type { LanguageRules } from './languageRules';
 import { CYRILLIC_DEVOICING_RULES, STRESS_MARK_PATTERN } from './sharedRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-(?:ый|ой|ий|ая|ое|го|му|[йяемюх])(?![а-я])/g;
-const ATTACHED_HALF_HOUR_PATTERN =
-  /(?<=^| )пол-?(?=(?:перв|втор|треть|четверт|пят|шест|седьм|восьм|девят|десят|\S+надцат)[ое]го)/g;
-
 export const RUSSIAN_RULES: LanguageRules = {
   correctPhrase: 'Правильно',
   commands: {
@@ -27,17 +23,25 @@ export const RUSSIAN_RULES: LanguageRules = {
     'чем-л': 'чем-либо',
   },
   genderEndings: 'ый/ая, ий/ая, ой/ая, ий/яя, ый/ое, ой/ое, /а, /ка, /ница',
-  spellingRules: [
-    [STRESS_MARK_PATTERN, ''],
-    [/[ёѐ]/g, 'е'],
-    [/ѝ/g, 'и'],
-  ],
-  expansionRules: [
-    [ATTACHED_HALF_HOUR_PATTERN, 'пол '],
-    [ORDINAL_SUFFIX_PATTERN, 'º'],
-  ],
+  spellingRules: {
+    stressMark: [STRESS_MARK_PATTERN, ''],
+    markedYe: [/[ёѐ]/g, 'е'],
+    stressedI: [/ѝ/g, 'и'],
+  },
+  expansionRules: {
+    attachedHalfHour: [
+      /(?<=^| )пол-?(?=(?:перв|втор|треть|четверт|пят|шест|седьм|восьм|девят|десят|\S+надцат)[ое]го)/g,
+      'пол ',
+    ],
+    ordinalSuffix: [/(?<=\d)-(?:ый|ой|ий|ая|ое|го|му|[йяемюх])(?![а-я])/g, 'º'],
+  },
   wordVariants: { нуль: 'ноль', ул: 'улица' },
-  pronunciationRules: [[/ться$/, 'тся'], [/(?<=[жшчщ])ь$/, ''], [/([лмнпс])\1/g, '$1'], ...CYRILLIC_DEVOICING_RULES],
+  pronunciationRules: {
+    reflexiveInfinitive: [/ться$/, 'тся'],
+    silentSoftSign: [/(?<=[жшчщ])ь$/, ''],
+    doubledConsonant: [/([лмнпс])\1/g, '$1'],
+    ...CYRILLIC_DEVOICING_RULES,
+  },
   negations: 'не, нет, ни, без, нельзя',
   negationPrefixes: 'не, ни, без, бес, противо',
   opposites:

@@ -1,4 +1,4 @@
-import type { ReplacementRule, TermList } from './languageRules';
+import type { ReplacementRule, ReplacementRules, TermList } from './languageRules';
 
 export const SHARED_FILLERS: TermList = 'hm, hmm, hmmm, mhm, mmm, uh, uhm, umm, ehm';
 
@@ -43,22 +43,22 @@ export const SYMBOL_ABBREVIATIONS: Record<string, TermList> = {
 
 export const STRESS_MARK_PATTERN = /[\u0300\u0301]/g;
 
-export const CYRILLIC_DEVOICING_RULES: ReplacementRule[] = [
-  [/б(?=ь?$)/, 'п'],
-  [/в(?=ь?$)/, 'ф'],
-  [/г$/, 'к'],
-  [/д(?=ь?$)/, 'т'],
-  [/ж$/, 'ш'],
-  [/з(?=ь?$)/, 'с'],
-];
+export const CYRILLIC_DEVOICING_RULES: ReplacementRules = {
+  finalB: [/б(?=ь?$)/, 'п'],
+  finalV: [/в(?=ь?$)/, 'ф'],
+  finalG: [/г$/, 'к'],
+  finalD: [/д(?=ь?$)/, 'т'],
+  finalZh: [/ж$/, 'ш'],
+  finalZ: [/з(?=ь?$)/, 'с'],
+};
 
-export const CZECH_SLOVAK_DEVOICING_RULES: ReplacementRule[] = [
-  [/b$/, 'p'],
-  [/d$/, 't'],
-  [/ď$/, 'ť'],
-  [/z$/, 's'],
-  [/ž$/, 'š'],
-];
+export const CZECH_SLOVAK_DEVOICING_RULES: ReplacementRules = {
+  finalB: [/b$/, 'p'],
+  finalD: [/d$/, 't'],
+  finalSoftD: [/ď$/, 'ť'],
+  finalZ: [/z$/, 's'],
+  finalZh: [/ž$/, 'š'],
+};
 
 /** For the languages that write a time of day as "8.30". */
 export const DOTTED_TIME_RULE: ReplacementRule = [/(?<=(?:^| )(?:0?[1-9]|[12]\d))\.(?=[0-5]\d\.?$)/, ':'];

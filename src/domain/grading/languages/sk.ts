@@ -16,7 +16,11 @@ export const SLOVAK_RULES: LanguageRules = {
   clauseOpeners: 'ja, ty, to, som, je, ako, čo, kde, že, ale, a, pretože, keď',
   replyWords: 'áno, nie',
   genderEndings: 'ý/á, y/a, ý/é, /a, /ka',
-  pronunciationRules: [[/(?<![dtnl])y/g, 'i'], [/(?<![dtnl])ý/g, 'í'], ...CZECH_SLOVAK_DEVOICING_RULES],
+  pronunciationRules: {
+    shortY: [/(?<![dtnl])y/g, 'i'],
+    longY: [/(?<![dtnl])ý/g, 'í'],
+    ...CZECH_SLOVAK_DEVOICING_RULES,
+  },
   negations: 'nie, nikdy, nič, nikto, nikde, žiadny, žiadna, žiadne, ani, bez',
   negationPrefixes: 'ne, bez, proti',
   opposites: 'v/vy/vý, pri/od, prí/od, za/ot/vy, ná/vý, nad/pod, pred/po, vnútor/vonkaj, horn/doln, ľav/prav',

@@ -16,7 +16,7 @@ export const ALBANIAN_RULES: LanguageRules = {
   replyWords: 'po, jo',
   genderEndings: '/e, /ja',
   negations: 'nuk, s, jo, mos, kurrë, asgjë, askush, asnjë, asnjëherë, as, pa',
-  expansionRules: [[/\bs'/g, 'nuk ']],
+  expansionRules: { contractedNegation: [/\bs'/g, 'nuk '] },
   negationPrefixes: 'pa, mos, jo, ç, zh',
   opposites: 'mbi/nën, para/pas, brend/jasht, majt/djatht',
   articles: 'një, i, e, të, së',

@@ -1,8 +1,6 @@
 import type { LanguageRules } from './languageRules';
 import { DOTTED_TIME_RULE } from './sharedRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d):[ae]\b/g;
-
 export const SWEDISH_RULES: LanguageRules = {
   correctPhrase: 'Rätt',
   commands: {
@@ -18,7 +16,7 @@ export const SWEDISH_RULES: LanguageRules = {
   clauseOpeners: 'jag, du, han, hon, vi, det, hur, vad, var, men, eftersom, och',
   replyWords: 'ja, nej',
   placeholders: { ngn: 'någon', ngt: 'något' },
-  expansionRules: [DOTTED_TIME_RULE, [ORDINAL_SUFFIX_PATTERN, 'º']],
+  expansionRules: { dottedTime: DOTTED_TIME_RULE, ordinalSuffix: [/(?<=\d):[ae]\b/g, 'º'] },
   wordVariants: {
     mej: 'mig',
     dej: 'dig',
@@ -29,12 +27,12 @@ export const SWEDISH_RULES: LanguageRules = {
     kl: 'klockan',
     dr: 'doktor',
   },
-  pronunciationRules: [
-    [/^[hldg]j/, 'j'],
-    [/^g(?=[äö])/, 'j'],
-    [/^(?:stj|skj|sk(?=[äöy]))/, 'sj'],
-    [/ä(?=[^aeiouyåäö]{2})/g, 'e'],
-  ],
+  pronunciationRules: {
+    silentLetterBeforeJ: [/^[hldg]j/, 'j'],
+    softG: [/^g(?=[äö])/, 'j'],
+    sjSound: [/^(?:stj|skj|sk(?=[äöy]))/, 'sj'],
+    shortUmlautA: [/ä(?=[^aeiouyåäö]{2})/g, 'e'],
+  },
   negations: 'inte, ej, icke, ingen, inget, inga, ingenting, ingenstans, aldrig, nej, utan, varken',
   negationPrefixes: 'o, miss, van',
   negationAffixes: 'lös, fri',

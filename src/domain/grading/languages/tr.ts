@@ -14,15 +14,15 @@ export const TURKISH_RULES: LanguageRules = {
   fillers: 'ıı, ııı, ee, eee, hımm, şey',
   clauseOpeners: 'ben, sen, siz, bu, ne, nasıl, ama, çünkü, eğer, ve',
   replyWords: 'evet, hayır',
-  lowercaseRules: [
-    [/I/g, 'ı'],
-    [/İ/g, 'i'],
-  ],
-  spellingRules: [
-    [/î/g, 'i'],
-    [/û/g, 'u'],
-    [/â(?!r\b|l[aâ](?!\w))/g, 'a'],
-  ],
+  lowercaseRules: {
+    dotlessI: [/I/g, 'ı'],
+    dottedI: [/İ/g, 'i'],
+  },
+  spellingRules: {
+    circumflexI: [/î/g, 'i'],
+    circumflexU: [/û/g, 'u'],
+    optionalCircumflexA: [/â(?!r\b|l[aâ](?!\w))/g, 'a'],
+  },
   wordVariants: { dr: 'doktor' },
   negations: 'hayır, hiç, asla',
   negationPrefixes: 'gayri, na',

@@ -1,8 +1,6 @@
 import type { LanguageRules } from './languageRules';
 import { STRESS_MARK_PATTERN } from './sharedRules';
 
-const ORDINAL_SUFFIX_PATTERN = /(?<=\d)-(?:ий|ій|ша|га|тя|та|ше|ге|те|го|му|[йаяеє])(?![а-яіїє])/g;
-
 export const UKRAINIAN_RULES: LanguageRules = {
   correctPhrase: 'Правильно',
   commands: {
@@ -18,8 +16,8 @@ export const UKRAINIAN_RULES: LanguageRules = {
   clauseOpeners: 'я, ти, ви, він, вона, ми, це, як, що, де, коли, але, а, бо, якщо',
   replyWords: 'так, ні',
   genderEndings: 'ий/а, ій/я, ий/е, /ка',
-  spellingRules: [[STRESS_MARK_PATTERN, '']],
-  expansionRules: [[ORDINAL_SUFFIX_PATTERN, 'º']],
+  spellingRules: { stressMark: [STRESS_MARK_PATTERN, ''] },
+  expansionRules: { ordinalSuffix: [/(?<=\d)-(?:ий|ій|ша|га|тя|та|ше|ге|те|го|му|[йаяеє])(?![а-яіїє])/g, 'º'] },
   wordVariants: { у: 'в', й: 'і', учитель: 'вчитель', уже: 'вже', усе: 'все', учора: 'вчора' },
   negations: 'не, ні, немає, нема, без, ані',
   negationPrefixes: 'не, ні, без, проти',

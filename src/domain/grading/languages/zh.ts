@@ -1,17 +1,16 @@
 import { getSimplifiedByTraditionalCharacter } from '../lexicon/generatedTables';
 
-import type { LanguageRules, ReplacementRule } from './languageRules';
+import type { LanguageRules, ReplacementRules } from './languageRules';
 
-const FRACTION_PATTERN = /([二三四五六七八九十]{1,3})分之([一二三四五六七八九十]{1,3})/g;
 const CHINESE_CHARACTER_PATTERN = /[一-鿿]/g;
 
 /** A final digit counts in the next lower scale: 一百五 is 150, whereas 105 is 一百零五. */
-const OMITTED_SCALE_RULES: ReplacementRule[] = [
-  [/万[一二两三四五六七八九](?![十百千])/g, '$&千'],
-  [/千[一二两三四五六七八九](?![十百])/g, '$&百'],
-  [/百[一二三四五六七八九](?!十)/g, '$&十'],
-  [/一十/g, '十'],
-];
+const OMITTED_SCALE_RULES: ReplacementRules = {
+  omittedThousand: [/万[一二两三四五六七八九](?![十百千])/g, '$&千'],
+  omittedHundred: [/千[一二两三四五六七八九](?![十百])/g, '$&百'],
+  omittedTen: [/百[一二三四五六七八九](?!十)/g, '$&十'],
+  oneBeforeTen: [/一十/g, '十'],
+};
 
 function convertToSimplified(text: string): string {
   const simplifiedByTraditional = getSimplifiedByTraditionalCharacter();
@@ -37,7 +36,10 @@ export const CHINESE_RULES: LanguageRules = {
   replyWords: '是的, 对, 不',
   isUnspaced: true,
   convertScript: convertToSimplified,
-  expansionRules: [[FRACTION_PATTERN, '$2/$1'], ...OMITTED_SCALE_RULES],
+  expansionRules: {
+    fraction: [/([二三四五六七八九十]{1,3})分之([一二三四五六七八九十]{1,3})/g, '$2/$1'],
+    ...OMITTED_SCALE_RULES,
+  },
   negationAffixes: '不, 没, 别, 无, 非, 未, 勿, 否, 莫',
   opposites: '高/低, 上/下, 内/外, 前/后, 入/进/出, 左/右, 增/减, 开/关, 大/小, 东/西, 南/北, 阴/阳',
   hasDecimalPoint: true,

@@ -1,4 +1,4 @@
-import type { ReplacementRule } from '../languages/languageRules';
+import type { ReplacementRules } from '../languages/languageRules';
 import { applyRules } from '../text/foldText';
 
 /** Matches the denominator that Russian adds to a decimal: "two whole five tenths". */
@@ -6,33 +6,24 @@ const DECIMAL_DENOMINATOR_PATTERN = /(?<= \. \d) 10º|(?<= \. \d\d) 100º/g;
 /** Matches "one point five million", whose last two words were read as one number. */
 const SCALED_DECIMAL_PATTERN = /(\d+) \. ([1-9])(0{3}|0{6}|0{9})\b/g;
 const SPOKEN_DECIMAL_PATTERN = /\d \.(?: \d+\b(?<!000)(?!º| \/))+/g;
-const ORDINAL_DENOMINATOR_PATTERN = /(?<=\d )([3-9]|\d\d+)º/g;
-const MIXED_HALF_PATTERN = /(?<![\d.])(\d+) (?:& (?:1 )?\/2|(?:& )?1 \/ ?2)\b/g;
-const BARE_FRACTION_PATTERN = /(?<!\d )\/\d/g;
-const RANGE_PATTERN = /(?<=\d )~(?= \d)/g;
-const UNIT_BEFORE_NUMBER_PATTERN = /(?<!\d )([$€£¥₹₩₺₪%]) ([\d.]+)/g;
 const MONEY_WITH_CENTS_PATTERN = /(?<![\d.])(\d+) ([$€£]) (?:& )?(\d\d?)(?: ¢|$)/g;
-const FULL_HOUR_IN_PHRASE_PATTERN = /(?<= \d+) : 00\b| : 00(?= )/g;
-const LEADING_ZERO_PATTERN = /(?<![\d.])0(?=\d\b)/g;
-const TRAILING_ZEROS_PATTERN = /(?<=\d)\.0+\b|0(?<=\.\d*[1-9]0)0*\b/g;
-const ORDINAL_MARK_PATTERN = /º/g;
 const DIGIT_PATTERN = /\d/;
 const DIGIT_SEQUENCE_OR_YEAR_PATTERN = /\b\d(?: \d\b){2,}|\b(?:1[3-9]|20) [1-9]\d\b/g;
 
-const PHRASE_RULES: ReplacementRule[] = [
-  [ORDINAL_DENOMINATOR_PATTERN, '/$1'],
-  [MIXED_HALF_PATTERN, '$1.5'],
-  [BARE_FRACTION_PATTERN, '1 $&'],
-  [RANGE_PATTERN, '−'],
-  [UNIT_BEFORE_NUMBER_PATTERN, '$2 $1'],
-];
+const PHRASE_RULES: ReplacementRules = {
+  ordinalDenominator: [/(?<=\d )([3-9]|\d\d+)º/g, '/$1'],
+  mixedHalf: [/(?<![\d.])(\d+) (?:& (?:1 )?\/2|(?:& )?1 \/ ?2)\b/g, '$1.5'],
+  bareFraction: [/(?<!\d )\/\d/g, '1 $&'],
+  range: [/(?<=\d )~(?= \d)/g, '−'],
+  unitBeforeNumber: [/(?<!\d )([$€£¥₹₩₺₪%]) ([\d.]+)/g, '$2 $1'],
+};
 
-const DIGIT_RULES: ReplacementRule[] = [
-  [FULL_HOUR_IN_PHRASE_PATTERN, ''],
-  [LEADING_ZERO_PATTERN, ''],
-  [TRAILING_ZEROS_PATTERN, ''],
-  [ORDINAL_MARK_PATTERN, ''],
-];
+const DIGIT_RULES: ReplacementRules = {
+  fullHourInPhrase: [/(?<= \d+) : 00\b| : 00(?= )/g, ''],
+  leadingZero: [/(?<![\d.])0(?=\d\b)/g, ''],
+  trailingZeros: [/(?<=\d)\.0+\b|0(?<=\.\d*[1-9]0)0*\b/g, ''],
+  ordinalMark: [/º/g, ''],
+};
 
 function formatScaledDecimal(_: string, wholePart: string, tenths: string, scaleZeros: string): string {
   return String(Number(`${wholePart}.${tenths}e${scaleZeros.length}`));

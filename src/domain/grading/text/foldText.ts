@@ -1,4 +1,4 @@
-import type { LanguageRules, ReplacementRule } from '../languages/languageRules';
+import type { LanguageRules, ReplacementRules } from '../languages/languageRules';
 
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0e\ufe0f\ufeff]/g;
 const APOSTROPHE_PATTERN = /[‘’ʼ`´]/g;
@@ -11,8 +11,8 @@ const MARKED_LETTER_PATTERN = /[łøđıゃゅょ]/g;
 const BASE_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ゃ: 'や', ゅ: 'ゆ', ょ: 'よ' };
 const KANA_LENGTH_MARK_PATTERN = /[ーっ]|(?<=[ぁ-ゖ])[あいうえお]/g;
 
-export function applyRules(text: string, rules: ReplacementRule[] = []): string {
-  return rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+export function applyRules(text: string, rules: ReplacementRules = {}): string {
+  return Object.values(rules).reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 }
 
 /** Removes the differences that writing alone makes: Unicode form, letter case, script and optional marks. */

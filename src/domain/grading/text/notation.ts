@@ -1,28 +1,18 @@
-import type { ReplacementRule } from '../languages/languageRules';
+import type { ReplacementRules } from '../languages/languageRules';
 
 import { applyRules } from './foldText';
 
-const DASH_PATTERN = /[‐-—－]/g;
-const EXPONENT_PATTERN = /(?<=\d)[⁻⁰¹²³⁴-⁹]+/g;
-const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
-const DEGREE_LOOKALIKE_PATTERN = /[º˚](?= ?[CF]\b)/g;
-const TRAILING_MINUS_PATTERN = /(?<=\b[A-Z0][A-Za-z]?)-\s*$/g;
-const SUBTRACTION_PATTERN = /(?<=\d ?|\) ?|(?:^|[\d\s(=+])[A-Za-z] ?)-(?= ?(?:\(|[A-Za-z](?:$|[\s)=+])))/g;
-const NEGATED_VARIABLE_PATTERN = /(?<=^|[=(] ?)-(?=[bxyz]\b)/g;
-const MINUS_OR_RANGE_PATTERN = /(?<![A-Za-zÀ-ת])-(?= ?[$€£.,]?\d)|(?<=\d ?)[~〜～](?= ?\d)/g;
-const MULTIPLICATION_PATTERN = /(?<=\d ?)x(?= |\d|$)|(?<=[\d)] ?|\b[A-Za-z] ?)[*·](?= ?[\w(])| \* /g;
-
-const NOTATION_RULES: ReplacementRule[] = [
-  [DASH_PATTERN, '-'],
-  [EXPONENT_PATTERN, '^$&'],
-  [VULGAR_FRACTION_PATTERN, ' $&'],
-  [DEGREE_LOOKALIKE_PATTERN, '°'],
-  [TRAILING_MINUS_PATTERN, '−'],
-  [SUBTRACTION_PATTERN, '−'],
-  [NEGATED_VARIABLE_PATTERN, '−'],
-  [MINUS_OR_RANGE_PATTERN, '−'],
-  [MULTIPLICATION_PATTERN, '×'],
-];
+const NOTATION_RULES: ReplacementRules = {
+  dash: [/[‐-—－]/g, '-'],
+  exponent: [/(?<=\d)[⁻⁰¹²³⁴-⁹]+/g, '^$&'],
+  vulgarFraction: [/[¼-¾⅐-⅞]/g, ' $&'],
+  degreeLookalike: [/[º˚](?= ?[CF]\b)/g, '°'],
+  trailingMinus: [/(?<=\b[A-Z0][A-Za-z]?)-\s*$/g, '−'],
+  subtraction: [/(?<=\d ?|\) ?|(?:^|[\d\s(=+])[A-Za-z] ?)-(?= ?(?:\(|[A-Za-z](?:$|[\s)=+])))/g, '−'],
+  negatedVariable: [/(?<=^|[=(] ?)-(?=[bxyz]\b)/g, '−'],
+  minusOrRange: [/(?<![A-Za-zÀ-ת])-(?= ?[$€£.,]?\d)|(?<=\d ?)[~〜～](?= ?\d)/g, '−'],
+  multiplication: [/(?<=\d ?)x(?= |\d|$)|(?<=[\d)] ?|\b[A-Za-z] ?)[*·](?= ?[\w(])| \* /g, '×'],
+};
 
 /** Matches I to LXXXIX. A single letter at the start, or a lowercase "vi", is more likely a word. */
 const ROMAN_NUMERAL_PATTERN = /(?:(?<=^| )[IVXL]{2,}|(?<= )[IVX]|(?<= )x*v?iii?)(?=(?:e|er|ème)?(?:$|[ .,;:!?]))/g;
