@@ -35,6 +35,7 @@ export interface DeserializedDatabase {
 /** Opens the bytes of an SQLite file as an in-memory database. */
 export type DeserializeDatabase = (bytes: Uint8Array) => Promise<DeserializedDatabase>;
 
+export const FILE_EXTENSION_PATTERN = /\.[a-z]{2,7}$/i;
 const FILE_URL_PATTERN = /^(content|file):\/\//i;
 const SHARE_SHEET_URL_PATTERN = /^[a-z][a-z\d+.-]*:\/\/expo-sharing\/?$/i;
 

@@ -1,7 +1,6 @@
 import type { FileSizeError } from '../files/fileSizeLimit';
+import { MAX_LIST_PAIR_COUNT } from '../lists/list';
 
-/** Applies to data rows, before skipping and merging. */
-export const MAX_ROW_COUNT = 5000;
 /** A share file of 5,000 pairs at full length takes 10.5 MB in a three-byte script. */
 export const MAX_TEXT_BYTES = 20_000_000;
 /** An Anki collection takes about 3 kB per note. */
@@ -9,6 +8,7 @@ export const MAX_COLLECTION_BYTES = 100_000_000;
 
 export interface TooManyRowsError {
   kind: 'too-many-rows';
+  /** Data rows before skipping and merging, or the pairs that cloze notes expand to. */
   rowCount: number;
   maxRowCount: number;
 }
@@ -30,5 +30,5 @@ export type ImportError =
   | { kind: 'unsupported-format' };
 
 export function createTooManyRowsError(rowCount: number): TooManyRowsError {
-  return { kind: 'too-many-rows', rowCount, maxRowCount: MAX_ROW_COUNT };
+  return { kind: 'too-many-rows', rowCount, maxRowCount: MAX_LIST_PAIR_COUNT };
 }

@@ -19,10 +19,11 @@ describe('rows', () => {
   });
 
   test('a note over 300 characters is omitted from its pair', () => {
-    expect(previewText(`Puls\tpulse\t${'x'.repeat(301)}`)).toMatchObject({
-      pairs: [{ a: 'Puls', b: 'pulse', note: null }],
-      omittedNoteRowNumbers: [1],
-    });
+    expect(previewText(`Puls\tpulse\t${'x'.repeat(301)}`).pairs).toEqual([{ a: 'Puls', b: 'pulse', note: null }]);
+  });
+
+  test('an omitted note is reported by its row number', () => {
+    expect(previewText(`Puls\tpulse\t${'x'.repeat(301)}`).omittedNoteRowNumbers).toEqual([1]);
   });
 
   test('row numbers count blank rows', () => {
@@ -30,10 +31,13 @@ describe('rows', () => {
   });
 
   test('duplicates merge into one pair with the first note', () => {
-    expect(previewText('Puls,beat,\nPuls ,beat,wrist\nPuls,beat,neck')).toMatchObject({
-      pairs: [{ a: 'Puls', b: 'beat', note: 'wrist' }],
-      duplicateCount: 2,
-    });
+    const preview = previewText('Puls,beat,\nPuls ,beat,wrist\nPuls,beat,neck');
+
+    expect(preview.pairs).toEqual([{ a: 'Puls', b: 'beat', note: 'wrist' }]);
+  });
+
+  test('each merged row is counted', () => {
+    expect(previewText('Puls,beat\nPuls,beat\nPuls,beat').duplicateCount).toBe(2);
   });
 
   test('a decomposed spelling is a duplicate', () => {
@@ -46,6 +50,25 @@ describe('rows', () => {
 
   test('a cloze in a third column does not replace the pair', () => {
     expect(getSides(previewText('Puls\tbeat\tDer {{c1::Puls}} steigt.'))).toEqual([['Puls', 'beat']]);
+  });
+});
+
+describe('cloze notes with two deletions each', () => {
+  function previewClozeNotes(noteCount) {
+    const notes = Array.from({ length: noteCount }, (_, index) => `Bett ${index}: {{c1::Puls}} und {{c2::Fieber}}\t`);
+    return previewText(notes.join('\n'));
+  }
+
+  test('may expand to 5,000 pairs', () => {
+    expect(previewClozeNotes(2500).pairs).toHaveLength(5000);
+  });
+
+  test('are refused with the pair count above 5,000 pairs', () => {
+    expect(previewClozeNotes(2501).error).toEqual({ kind: 'too-many-rows', rowCount: 5002, maxRowCount: 5000 });
+  });
+
+  test('leave no pairs to save when refused', () => {
+    expect(previewClozeNotes(2501).pairs).toEqual([]);
   });
 });
 

@@ -1,17 +1,17 @@
+import { FILE_EXTENSION_PATTERN } from '../files/fileService';
 import type { LanguageCode } from '../languages/languages';
-import { MAX_LIST_NAME_LENGTH } from '../lists/list';
+import { MAX_LIST_NAME_LENGTH, MAX_LIST_PAIR_COUNT } from '../lists/list';
 
 import { extractCellText } from './cellText';
 import { profileColumns, type ColumnProfile } from './columns/profileColumns';
 import { suggestLanguage } from './columns/suggestLanguage';
 import { suggestMapping } from './columns/suggestMapping';
-import { createTooManyRowsError, MAX_ROW_COUNT, type TooManyRowsError } from './importError';
+import { createTooManyRowsError, type TooManyRowsError } from './importError';
 import type { ImportSource } from './importSource';
 import type { CellFormat, ColumnMapping, ImportTable, TableRow } from './importTable';
 import { mapRows, type MappedRows } from './mapRows';
 import { readTextTable } from './text/readTextTable';
 
-const FILE_EXTENSION_PATTERN = /\.[a-z]{2,7}$/i;
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 /** The user's choices. Apart from `noteColumn`, null marks an option that the format does not have. */
@@ -80,8 +80,16 @@ function describeColumn(
 
 function suggestName(listName: string | undefined, fileName: string | null): string | null {
   const name = listName?.trim() || fileName?.replace(FILE_EXTENSION_PATTERN, '').replaceAll('_', ' ').trim();
-  if (!name || name.length <= MAX_LIST_NAME_LENGTH) return name || null;
+  if (!name) return null;
+  if (name.length <= MAX_LIST_NAME_LENGTH) return name;
   return name.slice(0, MAX_LIST_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '').trim();
+}
+
+function findPreviewError(rowCount: number, pairCount: number): ImportPreview['error'] {
+  if (rowCount > MAX_LIST_PAIR_COUNT) return createTooManyRowsError(rowCount);
+  // A cloze row gives one pair per deletion number, so `pairCount` can exceed `rowCount`.
+  if (pairCount > MAX_LIST_PAIR_COUNT) return createTooManyRowsError(pairCount);
+  return pairCount === 0 ? { kind: 'no-pairs' } : null;
 }
 
 /** Returns what importing `source` would give. Each option that `overrides` omits is suggested. */
@@ -96,14 +104,15 @@ export function buildImportPreview(source: ImportSource, overrides: Partial<Impo
   const mapping = resolveMapping(table.mapping ?? suggestMapping(columns), overrides);
 
   const rowCount = tableResult.kind === 'table' ? dataRows.length : tableResult.rowCount;
-  const rowCountError = rowCount > MAX_ROW_COUNT ? createTooManyRowsError(rowCount) : null;
-  const mappedRows = mapRows(rowCountError ? [] : dataRows, mapping, cellFormat);
+  const mappedRows = mapRows(rowCount > MAX_LIST_PAIR_COUNT ? [] : dataRows, mapping, cellFormat);
+  const error = findPreviewError(rowCount, mappedRows.pairs.length);
   const getLanguage = (column: number) =>
     table.columnLanguages ? (table.columnLanguages[column] ?? null) : suggestLanguage(columns, column);
 
   return {
     ...mappedRows,
-    error: rowCountError ?? (mappedRows.pairs.length === 0 ? { kind: 'no-pairs' } : null),
+    pairs: error ? [] : mappedRows.pairs,
+    error,
     rowCount,
     options: {
       ...mapping,

@@ -1,9 +1,10 @@
 import { BACKUP_SIGNATURE } from '../backup/backupFile';
 import type { DeserializeDatabase, IncomingFile } from '../files/fileService';
 import { findFileSizeError } from '../files/fileSizeLimit';
+import { MAX_LIST_PAIR_COUNT } from '../lists/list';
 import { parseShareFile, type ShareFile } from '../share/shareFile';
 
-import { createTooManyRowsError, MAX_ROW_COUNT, MAX_TEXT_BYTES, type ImportError } from './importError';
+import { createTooManyRowsError, MAX_TEXT_BYTES, type ImportError } from './importError';
 import type { ImportTable } from './importTable';
 import { readArchive } from './readArchive';
 import { readTextTable } from './text/readTextTable';
@@ -44,7 +45,7 @@ function createSource(
   if (table.kind !== 'table') return table;
   if (table.rows.length === 0) return { kind: 'no-pairs' };
   const rowCount = table.rows.length - (table.hasHeader ? 1 : 0);
-  if (rowCount > MAX_ROW_COUNT) return createTooManyRowsError(rowCount);
+  if (rowCount > MAX_LIST_PAIR_COUNT) return createTooManyRowsError(rowCount);
   return { kind: 'source', source: { table, text, fileName } };
 }
 
@@ -86,8 +87,9 @@ function readText(rawText: string, fileName: string | null): ReadSourceResult {
 }
 
 function readTextBytes(bytes: Uint8Array, fileName: string | null): ReadSourceResult {
-  if (bytes.length > MAX_TEXT_BYTES)
+  if (bytes.length > MAX_TEXT_BYTES) {
     return { kind: 'file-too-large', byteCount: bytes.length, maxByteCount: MAX_TEXT_BYTES };
+  }
   let text: string;
   try {
     text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -110,8 +112,9 @@ export async function readImportSource(
   const sizeError = findFileSizeError(bytes.length, fileName);
   if (sizeError) return sizeError;
   if (hasSignature(bytes, BACKUP_SIGNATURE)) return { kind: 'backup' };
-  if (hasSignature(bytes, ZIP_SIGNATURE))
+  if (hasSignature(bytes, ZIP_SIGNATURE)) {
     return createSource(await readArchive(bytes, deserializeDatabase), null, fileName);
+  }
   if (hasSignature(bytes, LEGACY_EXCEL_SIGNATURE)) return { kind: 'spreadsheet-workbook', appName: 'Excel' };
   if (UNSUPPORTED_SIGNATURES.some((signature) => hasSignature(bytes, signature))) return { kind: 'unsupported-format' };
   return readTextBytes(bytes, fileName);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { MAX_NOTE_LENGTH, pairDraftSchema, type PairDraft } from '../lists/pair';
+import { createPairKey, MAX_NOTE_LENGTH, pairDraftSchema, type PairDraft } from '../lists/pair';
 
 import { containsCloze, expandCloze, isImageOcclusion } from './anki/cloze';
 import { extractCellText } from './cellText';
@@ -29,9 +29,9 @@ function extractCandidates(
   if (cellFormat === 'verbatim') return [{ a, b, note }];
 
   // A cloze in another column is an example sentence, unless the row has no pair without it.
-  const clozeText =
-    [a, b].find(containsCloze) ?? (a && b ? '' : extractCellText(cells.find(containsCloze), cellFormat));
-  if (!containsCloze(clozeText)) return [{ a, b, note }];
+  const otherClozeText = a && b ? '' : extractCellText(cells.find(containsCloze), cellFormat);
+  const clozeText = [a, b, otherClozeText].find(containsCloze);
+  if (clozeText === undefined) return [{ a, b, note }];
   if (isImageOcclusion(clozeText)) return 'image-occlusion';
   // The other field of a cloze note is extra text, not the answer.
   const extraText = [a, b, note].find((text) => text !== '' && !containsCloze(text)) ?? '';
@@ -45,7 +45,7 @@ function getSkipReason(issue: v.InferIssue<typeof pairDraftSchema>): SkipReason 
 
 /** Maps, validates, skips and merges the rows of any format. A merged pair keeps its first note. */
 export function mapRows(dataRows: TableRow[], mapping: ColumnMapping, cellFormat: CellFormat): MappedRows {
-  const pairBySides = new Map<string, PairDraft>();
+  const pairByKey = new Map<string, PairDraft>();
   const skipReasonByRowNumber = new Map<number, SkipReason>();
   const omittedNoteRowNumbers = new Set<number>();
   let duplicateCount = 0;
@@ -59,13 +59,13 @@ export function mapRows(dataRows: TableRow[], mapping: ColumnMapping, cellFormat
     }
     if (isNoteTooLong) omittedNoteRowNumbers.add(rowNumber);
     const pair = result.output;
-    const key = JSON.stringify([pair.a, pair.b]).normalize('NFC');
-    const existingPair = pairBySides.get(key);
+    const key = createPairKey(pair);
+    const existingPair = pairByKey.get(key);
     if (existingPair) {
       existingPair.note ??= pair.note;
       duplicateCount += 1;
     } else {
-      pairBySides.set(key, pair);
+      pairByKey.set(key, pair);
     }
   }
 
@@ -76,7 +76,7 @@ export function mapRows(dataRows: TableRow[], mapping: ColumnMapping, cellFormat
   }
 
   return {
-    pairs: [...pairBySides.values()],
+    pairs: [...pairByKey.values()],
     skippedRows: [...skipReasonByRowNumber].map(([rowNumber, reason]) => ({ rowNumber, reason })),
     omittedNoteRowNumbers: [...omittedNoteRowNumbers],
     duplicateCount,

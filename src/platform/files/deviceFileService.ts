@@ -3,6 +3,7 @@ import type * as FileSystem from 'expo-file-system';
 import type * as Sharing from 'expo-sharing';
 
 import {
+  FILE_EXTENSION_PATTERN,
   isShareSheetUrl,
   type FileService,
   type OpenFileResult,
@@ -19,7 +20,6 @@ interface FileModules {
 const OUTGOING_DIRECTORY_NAME = 'outgoing-files';
 const IOS_INBOX_DIRECTORY_NAME = 'Inbox';
 
-const FILE_EXTENSION_PATTERN = /\.[a-z]{2,7}$/i;
 const TRAILING_SLASH_PATTERN = /\/$/;
 
 /** On iOS, /var is a symbolic link to /private/var, and the system reports either form. */

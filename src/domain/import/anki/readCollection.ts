@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import type { DeserializeDatabase, DeserializedDatabase } from '../../files/fileService';
-import { createTooManyRowsError, MAX_ROW_COUNT, type TooManyRowsError } from '../importError';
+import { MAX_LIST_PAIR_COUNT } from '../../lists/list';
+import { createTooManyRowsError, type TooManyRowsError } from '../importError';
 import { MAX_COLUMN_COUNT, type ImportTable } from '../importTable';
 
 import { findCommonDeckName } from './deckName';
@@ -92,7 +93,7 @@ export async function readCollection(
   try {
     await removeCustomCollation(database);
     const [notes] = await database.getAllAsync<{ count: number }>('SELECT count(*) AS count FROM notes');
-    if (notes && notes.count > MAX_ROW_COUNT) return createTooManyRowsError(notes.count);
+    if (notes && notes.count > MAX_LIST_PAIR_COUNT) return createTooManyRowsError(notes.count);
     const { fieldNames, rows, mapping } = mergeNoteTypes(await selectNoteTypes(database));
     const listName = await selectDeckName(database);
     return { kind: 'table', rows, cellFormat: 'html', hasHeader: false, columnNames: fieldNames, mapping, listName };
