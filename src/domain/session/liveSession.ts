@@ -4,6 +4,7 @@ import { createFollowMode } from './modes/followMode';
 import { createTapMode } from './modes/tapMode';
 import type { SessionPlan } from './planSession';
 import { createResponseListener } from './responseListener';
+import { isGradedMode } from './session';
 import { createSessionAudio, SILENT_SESSION_AUDIO } from './sessionAudio';
 import type { SessionDependencies } from './sessionDependencies';
 import { createSessionEngine, type SessionEngine } from './sessionEngine';
@@ -42,6 +43,7 @@ export function createLiveSession(
     audioSession,
     timer,
     voicePreferences,
+    isGraded: isGradedMode(mode),
     isOnlineAllowed: async () => (await store.getSettings()).isOnlineRecognitionAllowed,
     onProgress: (progress) => setPhase({ kind: 'listening', ...progress }),
   });

@@ -1,13 +1,14 @@
 import type { RecognitionFailure, RecognitionRequest, SpeechRecognizer } from '../speech/speechRecognizer';
 import type { Timer } from '../time/timer';
 
-const LISTEN_TIMEOUT_MS = 6000;
 const MAX_UTTERANCE_MS = 20_000;
 const EXACT_MATCH_DEBOUNCE_MS = 400;
 const END_OF_SPEECH_DEBOUNCE_MS = 1200;
 
 export interface UtteranceOptions {
   request: RecognitionRequest;
+  /** The time in which speech must begin, counted from when the microphone is ready. */
+  timeoutMs: number;
   classify(transcripts: string[]): 'exact' | 'incomplete' | 'other';
   onProgress(progress: { transcript: string; inputLevel: number }): void;
 }
@@ -20,7 +21,7 @@ export type UtteranceResult =
 /** Listens for one utterance and detects its end, for which the platform recognizers wait up to 3 s. */
 export function recognizeUtterance(
   { speechRecognizer, timer }: { speechRecognizer: SpeechRecognizer; timer: Timer },
-  { request, classify, onProgress }: UtteranceOptions,
+  { request, timeoutMs, classify, onProgress }: UtteranceOptions,
   signal: AbortSignal,
 ): Promise<UtteranceResult> {
   return new Promise((resolve, reject) => {
@@ -35,7 +36,7 @@ export function recognizeUtterance(
     const recognition = speechRecognizer.startRecognition(request, {
       onReady() {
         deadlineCancellers = [
-          timer.scheduleCallback(handleTimeout, LISTEN_TIMEOUT_MS),
+          timer.scheduleCallback(handleTimeout, timeoutMs),
           timer.scheduleCallback(stopRecognition, MAX_UTTERANCE_MS),
         ];
         reportProgress();
@@ -68,7 +69,7 @@ export function recognizeUtterance(
       }
       cancelDebounce = timer.scheduleCallback(() => {
         cancelDebounce = null;
-        // A filler or the beginning of the answer gets the rest of LISTEN_TIMEOUT_MS.
+        // A filler or the beginning of the answer gets the rest of `timeoutMs`.
         if (classification === 'other' || hasTimedOut) stopRecognition();
       }, END_OF_SPEECH_DEBOUNCE_MS);
     }

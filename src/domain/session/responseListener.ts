@@ -9,6 +9,8 @@ import { PauseError, type PauseReason } from './pauseReason';
 import { recognizeUtterance, type UtteranceOptions, type UtteranceResult } from './recognizeUtterance';
 import type { SideContext } from './sessionItem';
 
+const ANSWER_TIMEOUT_MS = 6000;
+const COMMAND_TIMEOUT_MS = 3000;
 /** With the listening tone, this keeps the end of the prompt out of the recording. */
 const PROMPT_GAP_MS = 150;
 const RETRY_DELAY_MS = 500;
@@ -28,6 +30,8 @@ interface ExpectedResponse extends SideContext {
 export interface ResponseListener {
   /** Returns the transcripts, which are empty after silence. Retries a failure once, then throws a PauseError. */
   listenForResponse(expected: ExpectedResponse, signal: AbortSignal): Promise<string[]>;
+  /** Listens briefly when no answer is expected. Returns no transcripts after silence or a failure. */
+  listenForCommand(sideContext: SideContext, signal: AbortSignal): Promise<string[]>;
 }
 
 interface ResponseListenerDependencies {
@@ -35,49 +39,68 @@ interface ResponseListenerDependencies {
   audioSession: AudioSession;
   timer: Timer;
   voicePreferences: VoicePreferences;
+  isGraded: boolean;
   /** Read for each request, because the user can give or revoke consent while the session is paused. */
   isOnlineAllowed(): Promise<boolean>;
   onProgress: UtteranceOptions['onProgress'];
 }
 
 export function createResponseListener(dependencies: ResponseListenerDependencies): ResponseListener {
-  const { audioSession, timer, voicePreferences, isOnlineAllowed, onProgress } = dependencies;
+  const { audioSession, timer, voicePreferences, isGraded, isOnlineAllowed, onProgress } = dependencies;
   let focusRecovery = Promise.resolve();
 
-  async function recognizeResponse(expected: ExpectedResponse, signal: AbortSignal): Promise<UtteranceResult> {
+  function listContextualPhrases(expected: ExpectedResponse): string[] {
+    // A recognizer that is biased toward "der Hund" or "Hypertonie" can report it for "die Hund" or "Hypotonie".
+    if (isGraded) return [];
+    return expected.expectedAnswers.flatMap((answer) => parseCardText(answer, expected).acceptedForms);
+  }
+
+  async function recognizeResponse(
+    expected: ExpectedResponse,
+    listeningOptions: Pick<UtteranceOptions, 'timeoutMs' | 'onProgress'>,
+    signal: AbortSignal,
+  ): Promise<UtteranceResult> {
     const options: UtteranceOptions = {
       request: {
         locale: selectRecognitionLocale(voicePreferences, expected.language),
         isOnline: await isOnlineAllowed(),
-        contextualPhrases: expected.expectedAnswers.flatMap((answer) => parseCardText(answer, expected).acceptedForms),
+        contextualPhrases: listContextualPhrases(expected),
       },
       classify: (transcripts) => classifyTranscripts({ ...expected, transcripts }),
-      onProgress,
+      ...listeningOptions,
     };
     await focusRecovery;
     await waitForDelay(timer, PROMPT_GAP_MS, signal);
     await audioSession.playTone('listening');
     audioSession.beginListening();
-    try {
-      return await recognizeUtterance(dependencies, options, signal);
-    } finally {
+    const result = await recognizeUtterance(dependencies, options, signal).finally(() => {
       focusRecovery = audioSession.endListening();
-    }
+    });
+
+    // A call during listening shows only as audio focus that does not return. An exact match is right regardless.
+    const isExactMatch = result.kind === 'recognized' && result.isExactMatch;
+    if (!isExactMatch) await focusRecovery;
+    signal.throwIfAborted();
+    return result;
   }
 
   return {
     async listenForResponse(expected, signal) {
-      let result = await recognizeResponse(expected, signal);
+      const options = { timeoutMs: ANSWER_TIMEOUT_MS, onProgress };
+      let result = await recognizeResponse(expected, options, signal);
       if (result.kind === 'failed' && result.failure !== 'interrupted') {
         await waitForDelay(timer, RETRY_DELAY_MS, signal);
-        result = await recognizeResponse(expected, signal);
+        result = await recognizeResponse(expected, options, signal);
       }
       if (result.kind === 'failed') throw new PauseError(PAUSE_REASON_BY_FAILURE[result.failure]);
-
-      // A call during listening shows only as audio focus that does not return. An exact match is right regardless.
-      if (!result.isExactMatch) await focusRecovery;
-      signal.throwIfAborted();
       return result.transcripts;
+    },
+
+    async listenForCommand(sideContext, signal) {
+      // Without progress reports, the screen keeps showing the feedback that the command refers to.
+      const options = { timeoutMs: COMMAND_TIMEOUT_MS, onProgress: () => {} };
+      const result = await recognizeResponse({ ...sideContext, expectedAnswers: [] }, options, signal);
+      return result.kind === 'recognized' ? result.transcripts : [];
     },
   };
 }

@@ -4,7 +4,7 @@ import { PauseError, type PauseReason } from './pauseReason';
 import type { SessionState } from './session';
 import type { SessionAudio } from './sessionAudio';
 import type { SessionItem } from './sessionItem';
-import { MAX_SILENT_ATTEMPT_COUNT, type ItemResponse, type SnapshotStore } from './sessionSnapshot';
+import type { ItemResponse, SnapshotStore } from './sessionSnapshot';
 import type { SessionStore } from './sessionStore';
 import { createTaskRunner } from './taskRunner';
 
@@ -59,7 +59,7 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
 
   async function runItems(signal: AbortSignal) {
     while (!signal.aborted) {
-      if (getSnapshot().silentAttempts.length >= MAX_SILENT_ATTEMPT_COUNT) return pause('silence');
+      if (attemptLog.hasReachedSilenceLimit()) return pause('silence');
       const itemIndex = attemptLog.getNextIndex();
       const item = items[itemIndex];
       if (!item) return finishSession('DONE');
@@ -77,7 +77,15 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
   async function completeItem(item: SessionItem, response: ItemResponse, signal: AbortSignal) {
     // Recording advances the position, so a pause during the feedback cannot grade `item` twice.
     await attemptLog.recordAttempt(item, response);
+    await presentFeedback(item, response, signal);
+    // "I was right" is said during the next item, which the last item does not have.
+    const isFinalMiss = response.result === 'WRONG' && item === items.at(-1);
+    if (isFinalMiss && (await modeHandler.listenForRegrade?.(item, signal))) regradeLastAttempt();
+  }
+
+  async function presentFeedback(item: SessionItem, response: ItemResponse, signal: AbortSignal) {
     signal.throwIfAborted();
+    updateSnapshot({ itemIndex: items.indexOf(item) });
     await modeHandler.presentFeedback(item, response, signal);
   }
 
@@ -103,14 +111,15 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
 
   function resume({ isRemote = false, shouldDiscardSilences = false }: ResumeOptions = {}) {
     if (!isInState('PAUSED')) return;
-    const { silentAttempts } = getSnapshot();
     isPresenceConfirmed = !isRemote;
-    updateSnapshot({ state: 'RUNNING', phase: { kind: 'speaking' }, silentAttempts: [] });
+    if (shouldDiscardSilences) updateSnapshot({ regradableAttempt: null });
+    updateSnapshot({ state: 'RUNNING', phase: { kind: 'speaking' } });
     replaceTask(async (signal) => {
-      if (shouldDiscardSilences) await attemptLog.discardAttempts(silentAttempts);
+      if (shouldDiscardSilences) await attemptLog.discardSilentAttempts();
+      attemptLog.resetSilenceCount();
+      updateSnapshot({ itemIndex: Math.min(attemptLog.getNextIndex(), items.length - 1) });
       const isDeleted = (await saveState('RUNNING')) === null;
       if (isDeleted) return finishSession('ABORTED');
-      signal.throwIfAborted();
       await audio.resume(signal);
       await runItems(signal);
     });
@@ -121,8 +130,12 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
     const item = items[itemIndex];
     if (!isInState('RUNNING') || !item) return;
     replaceTask(async (signal) => {
-      const isAnswered = attemptLog.getNextIndex() !== itemIndex;
-      if (!isAnswered) await completeItem(item, { result: 'SKIPPED', heard: null }, signal);
+      const response = { result: 'SKIPPED', heard: null } as const;
+      const isUnanswered = attemptLog.getNextIndex() === itemIndex;
+      if (isUnanswered) await attemptLog.recordAttempt(item, response);
+      // This task can have replaced a pending resume.
+      await audio.resume(signal);
+      if (isUnanswered) await presentFeedback(item, response, signal);
       await runItems(signal);
     });
   }
@@ -132,9 +145,9 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
     if (!isInState('RUNNING') || !attempt) return;
     replaceTask(async (signal) => {
       await attemptLog.regradeAttempt(attempt);
-      signal.throwIfAborted();
-      updateSnapshot({ itemIndex: items.indexOf(attempt.item) });
-      await modeHandler.presentFeedback(attempt.item, { result: 'CORRECT', heard: null }, signal);
+      // This task can have replaced a pending resume.
+      await audio.resume(signal);
+      await presentFeedback(attempt.item, { result: 'CORRECT', heard: null }, signal);
       await runItems(signal);
     });
   }

@@ -19,7 +19,7 @@ export interface SessionLauncher {
   startSession(request: SessionRequest): Promise<StartResult>;
   /** Returns null unless `sessionId` is the session that was started last. */
   findLiveSession(sessionId: string): LiveSession | null;
-  /** Ends the current session, if any, as ABORTED. */
+  /** Ends the current session, if any, as ABORTED. A start that has stored nothing yet gives 'audio-unavailable'. */
   dispose(): Promise<void>;
 }
 
@@ -27,6 +27,7 @@ export function createSessionLauncher(dependencies: SessionDependencies): Sessio
   const { store, speechRecognizer, audioSession, appName } = dependencies;
   let liveSession: LiveSession | null = null;
   let pendingStart: Promise<StartResult> | null = null;
+  let isStartCancelled = false;
 
   /** An event can arrive between the activation of the audio and the creation of the engine. */
   function callAfterStart(callback: () => void) {
@@ -46,11 +47,13 @@ export function createSessionLauncher(dependencies: SessionDependencies): Sessio
       if (!isPermitted) return { kind: 'microphone-denied' };
       ANSWER_SIDES_BY_DIRECTION[list.direction].forEach((side) => loadGradingTables(deck.contextBySide[side].language));
     }
+    if (isStartCancelled) return { kind: 'audio-unavailable' };
     const options = { title: list.name, subtitle: appName, usesMicrophone: usesMicrophone(mode) };
     return (await audioSession.activate(options, audioListener)) === 'active' ? null : { kind: 'audio-unavailable' };
   }
 
   async function launchSession(request: SessionRequest): Promise<StartResult> {
+    isStartCancelled = false;
     if (liveSession?.snapshots.getSnapshot().state === 'RUNNING') return { kind: 'started', sessionId: liveSession.id };
     const plan = await planSession(dependencies, request);
     if (plan.kind !== 'planned') return plan;
@@ -61,6 +64,7 @@ export function createSessionLauncher(dependencies: SessionDependencies): Sessio
     // The session is stored last, so that only one that really starts counts toward the daily limit.
     let result: InsertSessionResult | undefined;
     try {
+      if (isStartCancelled) return { kind: 'audio-unavailable' };
       result = await store.insertSession({
         listId: request.listId,
         mode: request.mode,
@@ -71,7 +75,7 @@ export function createSessionLauncher(dependencies: SessionDependencies): Sessio
     }
     if (result.kind === 'started') {
       liveSession = createLiveSession(dependencies, result.sessionId, plan);
-      liveSession.engine.start();
+      if (!isStartCancelled) liveSession.engine.start();
     }
     return result;
   }
@@ -84,6 +88,10 @@ export function createSessionLauncher(dependencies: SessionDependencies): Sessio
       return pendingStart;
     },
     findLiveSession: (sessionId) => (liveSession?.id === sessionId ? liveSession : null),
-    dispose: async () => liveSession?.engine.dispose(),
+    async dispose() {
+      isStartCancelled = true;
+      if (pendingStart) await Promise.allSettled([pendingStart]);
+      await liveSession?.engine.dispose();
+    },
   };
 }

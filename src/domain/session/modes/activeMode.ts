@@ -1,4 +1,5 @@
 import { getCorrectPhrase } from '../../grading/correctPhrase';
+import { gradeResponse } from '../../grading/gradeResponse';
 import { waitForDelay } from '../../time/timer';
 import { getAnswer, getPrompt } from '../sessionItem';
 
@@ -10,7 +11,7 @@ const GAP_AFTER_CORRECT_MS = 500;
 const GAP_AFTER_MISS_MS = 1500;
 
 export function createActiveMode(context: ModeContext): ModeHandler {
-  const { deck, timer, speaker, audioSession, setPhase } = context;
+  const { deck, timer, speaker, responseListener, audioSession, setPhase } = context;
 
   return {
     async promptItem(item, signal) {
@@ -27,6 +28,12 @@ export function createActiveMode(context: ModeContext): ModeHandler {
       if (isCorrect && correctPhrase) await speaker.speakText(correctPhrase, answer.language, signal);
       await presentCardSide(context, answer, signal);
       await waitForDelay(timer, isCorrect ? GAP_AFTER_CORRECT_MS : GAP_AFTER_MISS_MS, signal);
+    },
+
+    async listenForRegrade(item, signal) {
+      const sideContext = deck.contextBySide[item.answerSide];
+      const transcripts = await responseListener.listenForCommand(sideContext, signal);
+      return gradeResponse({ ...sideContext, expectedAnswers: [], otherAnswers: [], transcripts }) === 'REGRADE';
     },
   };
 }

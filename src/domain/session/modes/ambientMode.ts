@@ -6,6 +6,7 @@ import { presentCardSide } from './presentCardSide';
 
 const SECOND_MS = 1000;
 const ITEM_GAP_MS = 1200;
+const UNGRADED_RESPONSE = { result: 'SKIPPED', heard: null } as const;
 
 export function createAmbientMode(context: ModeContext): ModeHandler {
   const { deck, timer, ambientPauseSeconds, setPhase } = context;
@@ -17,12 +18,14 @@ export function createAmbientMode(context: ModeContext): ModeHandler {
         setPhase({ kind: 'recalling', remainingSeconds, totalSeconds: ambientPauseSeconds });
         await waitForDelay(timer, SECOND_MS, signal);
       }
-      return { result: 'SKIPPED', heard: null };
+      // The answer precedes the attempt, so a pause that cuts it off repeats the item.
+      setPhase({ kind: 'feedback', response: UNGRADED_RESPONSE });
+      await presentCardSide(context, getAnswer(deck, item), signal);
+      return UNGRADED_RESPONSE;
     },
 
     async presentFeedback(item, response, signal) {
       setPhase({ kind: 'feedback', response });
-      await presentCardSide(context, getAnswer(deck, item), signal);
       await waitForDelay(timer, ITEM_GAP_MS, signal);
     },
   };

@@ -13,6 +13,8 @@ export type ControlCommand = Exclude<VoiceCommand, 'SKIP' | 'DONT_KNOW'>;
 export interface ModeHandler {
   promptItem(item: SessionItem, signal: AbortSignal): Promise<ItemResponse | ControlCommand>;
   presentFeedback(item: SessionItem, response: ItemResponse, signal: AbortSignal): Promise<void>;
+  /** Returns whether the learner says "I was right" about `item`. Only a mode that grades speech has this step. */
+  listenForRegrade?(item: SessionItem, signal: AbortSignal): Promise<boolean>;
 }
 
 export interface ModeContext {

@@ -1,3 +1,4 @@
+import type { SessionItem } from '../sessionItem';
 import { createChoices } from '../tapChoices';
 
 import type { ModeContext, ModeHandler } from './modeHandler';
@@ -18,11 +19,18 @@ function waitForInput<Value>(publishCallback: (submit: (value: Value) => void) =
 }
 
 export function createTapMode({ deck, timer, random, setPhase }: ModeContext): ModeHandler {
-  let choices: string[] = [];
+  const choicesByItem = new Map<SessionItem, string[]>();
+
+  /** New distractors after a pause would reveal the answer, as the only choice that stays. */
+  function getChoices(item: SessionItem): string[] {
+    const choices = choicesByItem.get(item) ?? createChoices(deck, item, random);
+    choicesByItem.set(item, choices);
+    return choices;
+  }
 
   return {
     async promptItem(item, signal) {
-      choices = createChoices(deck, item, random);
+      const choices = getChoices(item);
       const choice = await waitForInput<string>(
         (selectChoice) => setPhase({ kind: 'choosing', choices, selectChoice }),
         signal,
@@ -30,9 +38,9 @@ export function createTapMode({ deck, timer, random, setPhase }: ModeContext): M
       return { result: choice === item.pair[item.answerSide] ? 'CORRECT' : 'WRONG', heard: choice };
     },
 
-    presentFeedback(_item, response, signal) {
+    presentFeedback(item, response, signal) {
       return waitForInput<void>((continueSession) => {
-        setPhase({ kind: 'choice-feedback', choices, response, continueSession });
+        setPhase({ kind: 'choice-feedback', choices: getChoices(item), response, continueSession });
         if (response.result === 'CORRECT') timer.scheduleCallback(continueSession, CORRECT_FEEDBACK_MS);
       }, signal);
     },
