@@ -28,5 +28,23 @@ export async function createLockedDevice(operatingSystem) {
     speechSynthesizer: createSpeechSynthesizer({ speechModule, platform, timer }),
     speechRecognizer: createSpeechRecognizer({ recognitionModule, platform, timer }),
   };
-  return { ...device, ...audioFixture, speechModule, services };
+  // The recognizer keeps one `start` listener for the life of the process.
+  const permanentListenerCount = recognitionModule.listenerCount('start');
+
+  function listHeldResources() {
+    const { audioModule, backgroundService } = audioFixture;
+    const isHeldByResource = {
+      audioFocus: audioModule.state.isAudioActive,
+      players: audioModule.playersBySource.size > 0,
+      lockScreenControls: audioModule.state.lockScreenMetadata !== null,
+      microphoneStream: audioModule.isStreamRunning(),
+      microphoneService: backgroundService.status !== 'stopped',
+      recognition: recognitionModule.isCapturing(),
+      recognizerListener: recognitionModule.listenerCount('start') > permanentListenerCount,
+      speech: speechModule.utterances.some(({ isSpeaking }) => isSpeaking),
+    };
+    return Object.keys(isHeldByResource).filter((resource) => isHeldByResource[resource]);
+  }
+
+  return { ...device, ...audioFixture, speechModule, services, listHeldResources };
 }

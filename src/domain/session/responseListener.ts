@@ -77,9 +77,9 @@ export function createResponseListener(dependencies: ResponseListenerDependencie
       focusRecovery = audioSession.endListening();
     });
 
-    // A call during listening shows only as audio focus that does not return. An exact match is right regardless.
-    const isExactMatch = result.kind === 'recognized' && result.isExactMatch;
-    if (!isExactMatch) await focusRecovery;
+    // A call during listening shows only as audio focus that does not return. A right answer is right regardless.
+    const isRightAnswer = isGraded && result.kind === 'recognized' && result.isExactMatch;
+    if (!isRightAnswer) await focusRecovery;
     signal.throwIfAborted();
     return result;
   }
