@@ -24,6 +24,7 @@ describe('accepted forms', () => {
     ['en', 'how many, how much', ['how many', 'how much']],
     ['en', 'lift / elevator', ['lift', 'elevator']],
     ['de', 'der Koch/die Köchin', ['der Koch', 'die Köchin']],
+    ['pl', 'Gdzie pan mieszka?; Gdzie pani mieszka?', ['Gdzie pan mieszka?', 'Gdzie pani mieszka?']],
     ['zh', '医生，大夫', ['医生', '大夫']],
   ])('each synonym is a form: %s %j', (language, text, expected) => {
     expect(parseTranslation(language, text).acceptedForms).toEqual(expected);
@@ -94,6 +95,33 @@ describe('accepted forms', () => {
 describe('speech text', () => {
   test('a hint is not spoken', () => {
     expect(parseTranslation('en', 'bat (animal)').speechText).toBe('bat');
+  });
+
+  test.each([
+    ['de', 'Wie geht es Ihnen (formell)?', 'Wie geht es Ihnen?'],
+    ['de', 'Setzt euch (Pl.)!', 'Setzt euch!'],
+    ['es', '¿(Usted) fuma?', '¿fuma?'],
+    ['el', 'Πονάτε (ευγενικά);', 'Πονάτε;'],
+  ])('a hint leaves no space beside a question or exclamation mark: %s %j', (language, text, expected) => {
+    expect(parseTranslation(language, text).speechText).toBe(expected);
+  });
+
+  test('the space that French puts before a question mark stays', () => {
+    expect(parseTranslation('fr', 'Tu as mal (familier) ?').speechText).toBe('Tu as mal ?');
+  });
+
+  test('each synonym of a word is spoken', () => {
+    expect(parseTranslation('en', 'ill; sick').speechText).toBe('ill, sick');
+  });
+
+  test.each([
+    ['pl', 'Gdzie pan mieszka?; Gdzie pani mieszka?', 'Gdzie pan mieszka?'],
+    ['de', 'Gute Besserung!; Alles Gute.', 'Gute Besserung!'],
+    ['es', 'Estoy cansado/a.', 'Estoy cansado.'],
+    ['ja', '痛[いた]いですか？; 痛[いた]みますか？', 'いたいですか？'],
+    ['el', 'Πού μένετε;; Πού μένεις;', 'Πού μένετε;'],
+  ])('only the first of several sentences is spoken: %s %j', (language, text, expected) => {
+    expect(parseTranslation(language, text).speechText).toBe(expected);
   });
 
   test('alternatives are spoken without the slash', () => {

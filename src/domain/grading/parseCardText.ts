@@ -13,25 +13,37 @@ export interface CardTextOptions {
 }
 
 interface ParsedCardText {
-  /** What the synthesizer reads: each synonym once, without hints. Empty only for blank text. */
+  /** Each synonym, or only the first if all are sentences, without hints. Empty only for blank text. */
   speechText: string;
   /** The distinct ways to answer, as a learner would write them. Never empty. */
   acceptedForms: string[];
 }
 
 const SPACES_PATTERN = /[^\S\n]+/g;
-const STRAY_SPACE_PATTERN = / (?=[,.](?: |$))/g;
+const SPACE_BEFORE_COMMA_OR_PERIOD_PATTERN = / (?=[,.](?: |$))/g;
+const SPACE_INSIDE_SENTENCE_MARK_PATTERN = / (?=[!?。！？؟।]|;$)|(?<=[¿¡]) /g;
 const ENCLOSING_BRACKETS_PATTERN = /^[([] ?([^\s()[\]][^()[\]]*)[)\]]$/;
+/** The semicolon is the Greek question mark. */
 const SENTENCE_END_PATTERN = /[.!?;。！？؟।]$/;
 const PUNCTUATION_ONLY_PATTERN = /^[\s,.!?。、]*$/;
 
-function cleanForms(forms: string[]): string[] {
-  const trimmedForms = forms.map((form) => form.replace(SPACES_PATTERN, ' ').replace(STRAY_SPACE_PATTERN, '').trim());
-  return [...new Set(trimmedForms)].filter((form) => !PUNCTUATION_ONLY_PATTERN.test(form));
+/** Removes the spaces that a dropped hint leaves in `form`. */
+function removeStraySpaces(form: string, cardText: string): string {
+  const trimmedForm = form.replace(SPACES_PATTERN, ' ').replace(SPACE_BEFORE_COMMA_OR_PERIOD_PATTERN, '').trim();
+  // French puts a space before "?" and "!".
+  const hasSpacedSentenceMark = cardText.match(SPACE_INSIDE_SENTENCE_MARK_PATTERN) !== null;
+  return hasSpacedSentenceMark ? trimmedForm : trimmedForm.replace(SPACE_INSIDE_SENTENCE_MARK_PATTERN, '');
 }
 
-function joinSpokenForms(forms: string[]): string {
-  return forms.reduce((speechText, form) => speechText + (SENTENCE_END_PATTERN.test(speechText) ? ' ' : ', ') + form);
+function cleanForms(forms: string[], cardText: string): string[] {
+  const distinctForms = new Set(forms.map((form) => removeStraySpaces(form, cardText)));
+  return [...distinctForms].filter((form) => !PUNCTUATION_ONLY_PATTERN.test(form));
+}
+
+function createSpeechText(forms: string[]): string {
+  // Several sentences would sound like one long answer.
+  const spokenForms = forms.every((form) => SENTENCE_END_PATTERN.test(form)) ? forms.slice(0, 1) : forms;
+  return spokenForms.reduce((text, form) => text + (SENTENCE_END_PATTERN.test(text) ? ' ' : ', ') + form);
 }
 
 function listSynonyms(text: string, lexicon: Lexicon, isTranslation: boolean): string[] {
@@ -65,9 +77,9 @@ export function parseCardText(text: string, options: CardTextOptions): ParsedCar
   const { writtenText, readingText } = separateReadings(cardText);
   const writtenForms = listForms(writtenText, options);
   const readingForms = readingText === writtenText ? writtenForms : listForms(readingText, options);
-  const forms = cleanForms([...writtenForms.all, ...readingForms.all]);
+  const forms = cleanForms([...writtenForms.all, ...readingForms.all], cardText);
   // Text that is only punctuation or only a note is its own answer.
   const acceptedForms = forms.length > 0 ? forms : [cardText.replace(ENCLOSING_BRACKETS_PATTERN, '$1')];
-  const spokenForms = cleanForms(readingForms.spoken);
-  return { speechText: joinSpokenForms(spokenForms.length > 0 ? spokenForms : acceptedForms), acceptedForms };
+  const spokenForms = cleanForms(readingForms.spoken, cardText);
+  return { speechText: createSpeechText(spokenForms.length > 0 ? spokenForms : acceptedForms), acceptedForms };
 }

@@ -39,10 +39,11 @@ export function moveTrailingArticle(text: string, { articles }: Lexicon): string
 /** Lists "to help sb." as "to help somebody" and "to help". */
 export function expandPlaceholders(text: string, { placeholders }: LanguageRules): string[] {
   if (!placeholders) return [text];
-  const placeholderSource = `(?<![^\\s/(])(${createAlternation(Object.keys(placeholders))})\\.?(?![^\\s/),;])`;
-  const spokenText = text.replace(
-    new RegExp(placeholderSource, 'g'),
-    (match, key: string) => placeholders[key] ?? match,
-  );
-  return spokenText === text ? [text] : [spokenText, text.replace(new RegExp(`${placeholderSource}/?`, 'g'), '')];
+  // Matches a placeholder that is a word of its own, with or without its period.
+  const placeholderSource = `(?<![^\\s/(])(${createAlternation(Object.keys(placeholders))})\\.?(?![^\\s/),;!?])`;
+  const placeholderPattern = new RegExp(placeholderSource, 'g');
+  const spokenText = text.replace(placeholderPattern, (match, key: string) => placeholders[key] ?? match);
+  if (spokenText === text) return [text];
+  const placeholderWithSlashPattern = new RegExp(`${placeholderSource}/?`, 'g');
+  return [spokenText, text.replace(placeholderWithSlashPattern, '')];
 }

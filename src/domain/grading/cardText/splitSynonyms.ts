@@ -3,9 +3,11 @@ import { foldTerms } from '../lexicon/termIndex';
 import { splitTerms } from '../text/termLists';
 
 const SEMICOLON_PATTERN = /[;；؛\n]| \| /;
-const SEMICOLON_SENTENCE_PATTERN = /^[A-ZÀ-ÞА-Я][^;]* [^;.]*; [^;]* [^;]*\.$/;
+/** Matches one sentence of two clauses: "It is late; we must go." */
+const SEMICOLON_SENTENCE_PATTERN = /^[A-ZÀ-ÞА-Я][^;]* [^;.!?]*; [^;]* [^;]*\.$/;
 /** The Greek question mark is a semicolon. */
-const GREEK_QUESTION_PATTERN = /[ά-ώ];(?: \(.*\))?$/;
+const GREEK_QUESTION_PATTERN = /[ά-ώ](?: (?:\(.*\))?)?;(?: \(.*\))?$/;
+const SEMICOLON_AFTER_GREEK_QUESTION_PATTERN = /(?<=;);/;
 const COMMA_PATTERN = /(?<!\d),|,(?!\d)|[，、،]/;
 const SENTENCE_PUNCTUATION_PATTERN = /[!?;。！？؟।¿¡]|(?<!\.)\.["”“»]?$/;
 const BRACKETED_TEXT_PATTERN = /[(（[].*?[)）\]]/g;
@@ -20,8 +22,8 @@ function splitText(text: string, separatorPattern: RegExp): string[] {
 }
 
 export function splitAtSemicolons(text: string): string[] {
-  const isSentence = SEMICOLON_SENTENCE_PATTERN.test(text) || GREEK_QUESTION_PATTERN.test(text);
-  return isSentence ? [text] : splitText(text, SEMICOLON_PATTERN);
+  if (GREEK_QUESTION_PATTERN.test(text)) return splitText(text, SEMICOLON_AFTER_GREEK_QUESTION_PATTERN);
+  return SEMICOLON_SENTENCE_PATTERN.test(text) ? [text] : splitText(text, SEMICOLON_PATTERN);
 }
 
 function startsInLowercase(text: string): boolean {
