@@ -1,4 +1,4 @@
-import { normalizeAcceptedForms } from './cardText/normalizeAcceptedForms';
+import { getNormalizedForms } from './cardText/getNormalizedForms';
 import { getLexicon } from './lexicon/getLexicon';
 import { isExactMatch } from './matching/isExactMatch';
 import type { CardTextOptions } from './parseCardText';
@@ -24,7 +24,7 @@ function isPrefixMatch(form: NormalizedText, response: NormalizedText): boolean 
  */
 export function classifyTranscripts(request: ClassificationRequest): 'exact' | 'incomplete' | 'other' {
   const lexicon = getLexicon(request.language);
-  const forms = request.expectedAnswers.flatMap((answer) => normalizeAcceptedForms(answer, request));
+  const forms = request.expectedAnswers.flatMap((answer) => getNormalizedForms(answer, request));
   const transcripts = selectTranscripts(request.transcripts);
   const responses = transcripts.flatMap((transcript) => listResponses(transcript, lexicon));
 

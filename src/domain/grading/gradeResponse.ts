@@ -1,4 +1,4 @@
-import { normalizeAcceptedForms } from './cardText/normalizeAcceptedForms';
+import { getNormalizedForms } from './cardText/getNormalizedForms';
 import { getLexicon } from './lexicon/getLexicon';
 import { createOtherAnswerMatcher } from './matching/createOtherAnswerMatcher';
 import { findVoiceCommand } from './matching/findVoiceCommand';
@@ -22,7 +22,7 @@ interface GradeRequest extends CardTextOptions {
 
 export function gradeResponse(request: GradeRequest): GradeResult {
   const lexicon = getLexicon(request.language);
-  const forms = request.expectedAnswers.flatMap((answer) => normalizeAcceptedForms(answer, request));
+  const forms = request.expectedAnswers.flatMap((answer) => getNormalizedForms(answer, request));
   const responses = selectTranscripts(request.transcripts).flatMap((transcript, rank) =>
     listResponses(transcript, lexicon).map((response) => ({ response, rank })),
   );

@@ -6,19 +6,6 @@ import { LANGUAGE_CODES } from '../languages/languages';
 import { loadQuestionFile, loadTermFile } from './contentFiles';
 import { LANGUAGES_BY_GROUP } from './topics';
 
-// Memoizes the real function. Otherwise each term is parsed once per term of its topic, which dominates the run time.
-jest.mock('../grading/cardText/normalizeAcceptedForms', () => {
-  const { normalizeAcceptedForms } = jest.requireActual('../grading/cardText/normalizeAcceptedForms');
-  const formsByKey = new Map();
-  return {
-    normalizeAcceptedForms(cardText, options) {
-      const key = `${options.language} ${options.isTranslation} ${cardText}`;
-      if (!formsByKey.has(key)) formsByKey.set(key, normalizeAcceptedForms(cardText, options));
-      return formsByKey.get(key);
-    },
-  };
-});
-
 /** Terms of one topic that are pronounced alike, so that no recognizer can distinguish them. */
 const HOMOPHONES_BY_LANGUAGE = { ca: ['beure', 'veure'] };
 

@@ -1,14 +1,15 @@
 import type { LanguageCode } from '../../languages/languages';
 import { findLanguageCode } from '../../languages/languageTags';
 import { getLanguageRules } from '../languages/getLanguageRules';
-import type { LanguageRules, TermList } from '../languages/languageRules';
+import type { LanguageRules } from '../languages/languageRules';
 import { SHARED_FILLERS, SHARED_NEGATION_PREFIXES, SHARED_OPPOSITES } from '../languages/sharedRules';
 import { createClockTimeRules, type ClockTimeRule } from '../quantities/clockTimes';
 import { createAlternation, splitTerms } from '../text/termLists';
 
+import { createCommandTerms, type CommandTerms } from './commandTerms';
 import { getAmericanByBritishSpelling, loadMonthNames } from './generatedTables';
 import { createQuantityTerms, type QuantityTerms } from './quantityTerms';
-import { foldTerms } from './termIndex';
+import { foldTermLists, foldTerms } from './termIndex';
 
 /** The rules of one language, folded and indexed for lookup. */
 export interface Lexicon {
@@ -17,6 +18,7 @@ export interface Lexicon {
   rules: LanguageRules;
   findStandardWord: (word: string) => string | undefined;
   fillerPattern: RegExp;
+  commandTerms: CommandTerms;
   quantityTerms: QuantityTerms;
   clockTimeRules: ClockTimeRule[];
   /** Matches each free or bound negation in words that are joined by spaces. */
@@ -28,10 +30,6 @@ export interface Lexicon {
 }
 
 const lexiconsByLanguage = new Map<LanguageCode | null, Lexicon>();
-
-function foldTermLists(termLists: (TermList | undefined)[], rules: LanguageRules): string[] {
-  return foldTerms(termLists.flatMap(splitTerms), rules);
-}
 
 function createFillerPattern(rules: LanguageRules): RegExp {
   const fillers = createAlternation([SHARED_FILLERS, rules.fillers].flatMap(splitTerms));
@@ -65,6 +63,7 @@ function createLexicon(languageCode: LanguageCode | null): Lexicon {
     rules,
     findStandardWord: (word) => wordVariants.get(word) ?? regionalSpellings?.get(word)?.[0],
     fillerPattern: createFillerPattern(rules),
+    commandTerms: createCommandTerms(rules),
     quantityTerms,
     clockTimeRules: createClockTimeRules(rules, quantityTerms),
     negationPattern: createNegationPattern(rules),

@@ -1,5 +1,6 @@
-import type { LanguageRules } from '../languages/languageRules';
+import type { LanguageRules, TermList } from '../languages/languageRules';
 import { foldText } from '../text/foldText';
+import { splitTerms } from '../text/termLists';
 
 export interface TermMatch<Value> {
   value: Value;
@@ -16,10 +17,19 @@ export function foldTerms(terms: string[], rules: LanguageRules): string[] {
   return terms.length === 0 ? [] : foldText(terms.join('\n'), rules).split('\n');
 }
 
-/** Indexes `entries` by their folded term without spaces. A later entry replaces an earlier one. */
+export function foldTermLists(termLists: (TermList | undefined)[], rules: LanguageRules): string[] {
+  return foldTerms(termLists.flatMap(splitTerms), rules);
+}
+
+/** Returns each of `terms` folded and without spaces. */
+export function createTermKeys(terms: string[], rules: LanguageRules): string[] {
+  return foldTerms(terms, rules).map((term) => term.replace(TERM_SEPARATOR_PATTERN, ''));
+}
+
+/** Indexes `entries` by the key of their term. A later entry replaces an earlier one. */
 export function indexTerms<Value>(entries: [term: string, value: Value][], rules: LanguageRules): Map<string, Value> {
-  const foldedText = foldText(entries.map((entry) => entry[0]).join('\n'), rules);
-  const keys = foldedText.replace(TERM_SEPARATOR_PATTERN, '').split('\n');
+  const terms = entries.map((entry) => entry[0]);
+  const keys = createTermKeys(terms, rules);
   return new Map(entries.map((entry, index) => [keys[index] ?? '', entry[1]]));
 }
 

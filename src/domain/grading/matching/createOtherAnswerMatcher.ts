@@ -1,4 +1,4 @@
-import { normalizeAcceptedForms } from '../cardText/normalizeAcceptedForms';
+import { getNormalizedForms } from '../cardText/getNormalizedForms';
 import { getLexicon } from '../lexicon/getLexicon';
 import type { CardTextOptions } from '../parseCardText';
 import { foldText } from '../text/foldText';
@@ -47,6 +47,6 @@ export function createOtherAnswerMatcher(
     listCandidates(response)
       .sort((first, second) => first.length - second.length)
       .slice(0, MAX_CANDIDATE_COUNT)
-      .flatMap((answer) => normalizeAcceptedForms(answer, options))
+      .flatMap((answer) => getNormalizedForms(answer, options))
       .some((form) => isExactMatch(form, response, lexicon));
 }

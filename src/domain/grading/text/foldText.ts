@@ -12,7 +12,8 @@ const BASE_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i
 const KANA_LENGTH_MARK_PATTERN = /[ーっ]|(?<=[ぁ-ゖ])[あいうえお]/g;
 
 export function applyRules(text: string, rules: ReplacementRules = {}): string {
-  return Object.values(rules).reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+  // Babel compiles array destructuring to an iterator loop, which takes longer than the replacement.
+  return Object.values(rules).reduce((result, rule) => result.replace(rule[0], rule[1]), text);
 }
 
 /** Removes the differences that writing alone makes: Unicode form, letter case, script and optional marks. */
