@@ -45,7 +45,9 @@ test('Home with history', async ({ app, t }) => {
   await app.openList('Vital signs');
   await app.captureState('list-pairs', 'Vital signs');
   await app.setCondition('storage', 'unreadable');
+  await app.captureState('error-reload-failed', t('errors.reload'));
   await app.pressButton(t('list.startPractice'));
+  await app.getText(t('errors.reload')).waitFor({ state: 'hidden' });
   await app.captureState('error-read-failed', t('errors.read.title'));
 });
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from './layout';
 import { BRAND_COLORS, ImmersiveContext, useColors } from './theme';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsSmallScreen } from './useIsSmallScreen';
 
 const WIDTH = 250;
 const HEIGHT = 216;
-const SHORT_WINDOW_SCALE = 0.5;
+const SMALL_SCREEN_SCALE = 0.5;
 
 interface CardsIllustrationProps {
   /** Drawn on the green card, in the immersive palette. */
@@ -19,7 +19,7 @@ interface CardsIllustrationProps {
 
 /** Two tilted flashcards. */
 export function CardsIllustration({ front, back, scale = 1 }: CardsIllustrationProps) {
-  const actualScale = useIsShortWindow() ? SHORT_WINDOW_SCALE : scale;
+  const actualScale = useIsSmallScreen() ? SMALL_SCREEN_SCALE : scale;
   return (
     <View aria-hidden style={[layout.centered, { height: HEIGHT * actualScale }]}>
       <View style={{ width: WIDTH, height: HEIGHT, transform: [{ scale: actualScale }] }}>

@@ -57,7 +57,7 @@ export function OptionSheet<Value>({
           <View style={styles.texts}>
             <Text variant="headline">{label}</Text>
             {detail !== undefined && (
-              <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
+              <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.detail}>
                 {detail}
               </Text>
             )}

@@ -7,6 +7,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { SPACING } from './theme';
 import { Touchable } from './Touchable';
+import { useIsSmallScreen } from './useIsSmallScreen';
 
 interface SelectFieldProps {
   label: string;
@@ -16,6 +17,10 @@ interface SelectFieldProps {
 
 /** Shows a choice and opens the sheet in which it is made. Fills its share of a row. */
 export function SelectField({ label, valueLabel, onPress }: SelectFieldProps) {
+  // On a small screen the chevron moves up beside the label, which leaves the whole width to the value.
+  const isSmallScreen = useIsSmallScreen();
+  const chevron = <Icon source={ChevronDown} size={18} />;
+
   function handlePress() {
     Keyboard.dismiss();
     onPress();
@@ -28,18 +33,22 @@ export function SelectField({ label, valueLabel, onPress }: SelectFieldProps) {
       style={[useCardStyle(), layout.row, styles.field]}
     >
       <View style={layout.fill}>
-        <Text variant="caption" color="textMuted">
-          {label}
-        </Text>
-        <Text variant="headline" numberOfLines={2}>
+        <View style={styles.labelLine}>
+          <Text variant="caption" color="textMuted" style={layout.fill}>
+            {label}
+          </Text>
+          {isSmallScreen && chevron}
+        </View>
+        <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
           {valueLabel}
         </Text>
       </View>
-      <Icon source={ChevronDown} size={18} />
+      {!isSmallScreen && chevron}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  labelLine: { flexDirection: 'row', alignItems: 'center' },
   field: { flex: 1, gap: SPACING.xs, paddingVertical: 10, paddingRight: SPACING.md },
 });

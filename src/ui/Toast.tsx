@@ -68,6 +68,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   position: { position: 'absolute', left: SPACING.screen, right: SPACING.screen },
-  toast: { paddingVertical: SPACING.xs, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  toast: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingVertical: SPACING.xs,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  message: { flex: 1, minWidth: '60%', paddingVertical: SPACING.md },
 });

@@ -14,6 +14,7 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 import { Waveform } from '../../ui/Waveform';
 
 import type { HomeData } from './homeData';
@@ -29,6 +30,7 @@ export function DueCard({ homeData, isStarting, onStart }: DueCardProps) {
   const { t } = useTranslation();
   const { formatFutureDay } = useFormatters();
   const colors = useColors();
+  const isSmallScreen = useIsSmallScreen();
   const quickStart = planQuickStart(homeData);
 
   function describeNextStep() {
@@ -55,9 +57,11 @@ export function DueCard({ homeData, isStarting, onStart }: DueCardProps) {
             {quickStart ? t('home.due.title', { count: countDuePairs(quickStart.list) }) : t('home.due.nothing')}
           </Text>
         </View>
-        <View style={styles.waveform}>
-          <Waveform variant="short" height={52} barWidth={5} />
-        </View>
+        {!isSmallScreen && (
+          <View style={styles.waveform}>
+            <Waveform variant="short" height={52} barWidth={5} />
+          </View>
+        )}
       </View>
       <Text variant="caption" color="textMuted" style={quickStart && styles.details}>
         {describeNextStep()}

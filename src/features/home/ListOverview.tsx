@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSessionStart } from '../../components/sessionStart/useSessionStart';
 import { useCardStyle } from '../../ui/Card';
@@ -17,6 +17,8 @@ import { DueCard } from './DueCard';
 import type { HomeData } from './homeData';
 import { ListCard } from './ListCard';
 import { useHomeActions } from './useHomeActions';
+
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 
 export function ListOverview({ header, homeData }: { header: ReactNode; homeData: HomeData }) {
   const { t } = useTranslation();
@@ -50,12 +52,21 @@ export function ListOverview({ header, homeData }: { header: ReactNode; homeData
 function ActionTiles() {
   const cardStyle = useCardStyle();
   const actions = Object.values(useHomeActions());
+  const isSmallScreen = useIsSmallScreen();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
     <View style={[layout.columns, styles.tiles]}>
       {actions.map(({ label, icon, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={[cardStyle, styles.tile]}>
+        <Touchable key={label} onPress={onPress} style={[cardStyle, styles.tile, hasLargeText && styles.halfWidthTile]}>
           <Icon source={icon} color="primary" size={24} />
-          <Text variant="smallLabel">{label}</Text>
+          <Text
+            variant="smallLabel"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={isSmallScreen && styles.smallScreenLabel}
+          >
+            {label}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -68,10 +79,12 @@ const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap' },
   tile: {
     flexGrow: 1,
-    minWidth: '19%',
+    flexBasis: 0,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.md,
   },
+  halfWidthTile: { flexBasis: '40%' },
+  smallScreenLabel: { fontSize: 11 },
 });

@@ -1,15 +1,18 @@
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { PackSummary } from '../../domain/library/packs';
 import type { List } from '../../domain/lists/list';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../../ui/Badge';
+import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 import { APPEARANCE_BY_TOPIC } from './topicAppearance';
 
@@ -24,6 +27,16 @@ export function PackSections({ packs, lists }: PacksProps) {
   return Object.entries(packsBySection).map(([sectionKey, sectionPacks = []]) => (
     <PackSection key={sectionKey} packs={sectionPacks} lists={lists} />
   ));
+}
+
+function AddedMark() {
+  const { t } = useTranslation();
+  if (!useIsSmallScreen()) return <Badge label={t('library.added')} icon={Check} />;
+  return (
+    <View accessible role="img" aria-label={t('library.added')}>
+      <Icon source={Check} color="primary" />
+    </View>
+  );
 }
 
 function PackSection({ packs, lists }: PacksProps) {
@@ -43,11 +56,7 @@ function PackSection({ packs, lists }: PacksProps) {
             title={t(`topics.${topicId}`)}
             subtitle={`${level ?? t('library.anyLevel')} · ${t('common.pairs', { count: pairCount })}`}
             leading={<IconTile {...APPEARANCE_BY_TOPIC[topicId]} />}
-            trailing={
-              lists.some(({ sourcePackId }) => sourcePackId === id) ? (
-                <Badge label={t('library.added')} icon={Check} />
-              ) : undefined
-            }
+            trailing={lists.some(({ sourcePackId }) => sourcePackId === id) ? <AddedMark /> : undefined}
             onPress={() => router.navigate(`/library/${id}`)}
           />
         ))}

@@ -33,6 +33,7 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
     defaultValues: { a: pair?.a ?? '', b: pair?.b ?? '', note: pair?.note ?? '' },
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const hasJustSaved = lastSavedDraft !== null && !formState.isDirty;
 
   function closeEditor() {
     allowLeaving();
@@ -66,7 +67,10 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
   return (
     <Screen
       header={
-        <Header title={t(pair ? 'pairForm.editTitle' : 'pairForm.newTitle')} isModal>
+        <Header
+          title={pair ? t('pairForm.editTitle') : t(hasJustSaved ? 'pairForm.nextTitle' : 'pairForm.newTitle')}
+          isModal
+        >
           {pair && (
             <IconButton label={t('pairForm.delete')} icon={Trash} color="error" onPress={() => deletePair(pair.id)} />
           )}
@@ -77,10 +81,7 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
           {!pair && (
             <Button label={t('pairForm.saveAndNext')} variant="tonal" onPress={() => save.run(startNextPair)} />
           )}
-          <Button
-            label={t('common.save')}
-            onPress={() => (lastSavedDraft && !formState.isDirty ? closeEditor() : save.run(closeEditor))}
-          />
+          <Button label={t('common.save')} onPress={() => (hasJustSaved ? closeEditor() : save.run(closeEditor))} />
         </ButtonRow>
       }
     >
@@ -97,7 +98,7 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
         submitBehavior="submit"
         onSubmitEditing={() => save.run(pair ? closeEditor : startNextPair)}
       />
-      {lastSavedDraft && !formState.isDirty && (
+      {hasJustSaved && (
         <Notice
           tint="primary"
           icon={Check}

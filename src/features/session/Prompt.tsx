@@ -8,8 +8,14 @@ import { ANIMATION_MS, SPACING } from '../../ui/theme';
 
 import { FittedText } from './FittedText';
 
+interface PromptProps {
+  side: CardSide;
+  caption?: string | null;
+  numberOfLines?: number;
+}
+
 /** Give it the item's index as its key, so that each prompt slides in. */
-export function Prompt({ side, caption }: { side: CardSide; caption?: string | null }) {
+export function Prompt({ side, caption, numberOfLines }: PromptProps) {
   const { formatLanguage } = useFormatters();
   return (
     <Animated.View entering={FadeInRight.duration(ANIMATION_MS)} style={styles.prompt}>
@@ -18,7 +24,7 @@ export function Prompt({ side, caption }: { side: CardSide; caption?: string | n
           {formatLanguage(side.language)}
         </Text>
       )}
-      <FittedText side={side} />
+      <FittedText side={side} numberOfLines={numberOfLines} />
       {caption ? (
         <Text color="textMuted" isCentered>
           {caption}

@@ -12,6 +12,7 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 import type { SessionViewProps } from './sessionView';
 
@@ -19,6 +20,7 @@ export function SessionControls({ session, snapshot, item }: SessionViewProps) {
   const { t } = useTranslation();
   const { engine, plan } = session;
   const isPaused = snapshot.state === 'PAUSED';
+  const hasRoomForHint = !useIsSmallScreen();
   const { language } = getAnswer(plan.deck, item);
   const commandHint = t('session.commandHint', {
     repeat: getCommandPhrase('REPEAT', language),
@@ -28,7 +30,7 @@ export function SessionControls({ session, snapshot, item }: SessionViewProps) {
 
   return (
     <>
-      {!isPaused && (
+      {!isPaused && hasRoomForHint && (
         <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.4}>
           {plan.mode === 'AMBIENT' ? t('session.lockHint') : commandHint}
         </Text>

@@ -6,6 +6,7 @@ import { layout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 import { PauseCard } from './PauseCard';
 import { PhaseView } from './PhaseView';
@@ -24,6 +25,8 @@ export function SpokenSession(props: SessionViewProps) {
   const { mode, deck, items } = session.plan;
   const minHeight = PHASE_HEIGHT_FRACTION * useWindowDimensions().height;
   const isPaused = snapshot.state === 'PAUSED';
+  // A small screen has no room for a long prompt above a card.
+  const isPromptShortened = useIsSmallScreen() && (isPaused || snapshot.phase.kind === 'feedback');
 
   const header = (
     <>
@@ -43,7 +46,11 @@ export function SpokenSession(props: SessionViewProps) {
       {mode === 'FOLLOW' ? (
         <Prompt key={snapshot.itemIndex} side={getAnswer(deck, item)} caption={getPrompt(deck, item).text} />
       ) : (
-        <Prompt key={snapshot.itemIndex} side={getPrompt(deck, item)} />
+        <Prompt
+          key={snapshot.itemIndex}
+          side={getPrompt(deck, item)}
+          numberOfLines={isPromptShortened ? 2 : undefined}
+        />
       )}
       <View style={[styles.phase, { minHeight }]}>
         {isPaused ? <PauseCard {...props} /> : <PhaseView {...props} />}

@@ -13,6 +13,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { StatTiles } from '../../ui/StatTiles';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 const MIN_GOOD_ACCURACY = 0.6;
 
@@ -32,6 +33,7 @@ export function SummaryHeader({ summary }: { summary: SessionSummary }) {
   const { t } = useTranslation();
   const { formatFutureDay } = useFormatters();
   const { clock } = useServices();
+  const isSmallScreen = useIsSmallScreen();
   const { session, missedItems, newlyMasteredCount, nextReview } = summary;
   const { itemCount, correctCount } = session;
   const isGraded = isGradedMode(session.mode);
@@ -48,10 +50,14 @@ export function SummaryHeader({ summary }: { summary: SessionSummary }) {
   const durationStat = { value: formatDuration(session), label: t('summary.minutes') };
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isSmallScreen && styles.smallScreenHeader]}>
       <View style={layout.centered}>
-        <ProgressRing fraction={itemCount === 0 ? 0 : score / itemCount} size={156} strokeWidth={12}>
-          <Text variant="numeral" maxFontSizeMultiplier={RING_MAX_FONT_SCALE}>
+        <ProgressRing
+          fraction={itemCount === 0 ? 0 : score / itemCount}
+          size={isSmallScreen ? 132 : 156}
+          strokeWidth={isSmallScreen ? 9 : 12}
+        >
+          <Text variant={isSmallScreen ? 'display' : 'numeral'} maxFontSizeMultiplier={RING_MAX_FONT_SCALE}>
             {score}
           </Text>
           <Text variant="label" color="textMuted" maxFontSizeMultiplier={RING_MAX_FONT_SCALE}>
@@ -72,4 +78,5 @@ export function SummaryHeader({ summary }: { summary: SessionSummary }) {
 
 const styles = StyleSheet.create({
   header: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingTop: SPACING.lg },
+  smallScreenHeader: { gap: SPACING.xs, paddingTop: 0 },
 });

@@ -10,7 +10,7 @@ import { layout } from '../../ui/layout';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useIsShortWindow } from '../../ui/useIsShortWindow';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 const LONG_CHOICE_LENGTH = 50;
 
@@ -25,9 +25,10 @@ interface TapChoicesProps {
 export function TapChoices({ choices, answer, selectedChoice, onSelect }: TapChoicesProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const minHeight = useIsShortWindow() ? 52 : 64;
+  const isSmallScreen = useIsSmallScreen();
+  const minHeight = isSmallScreen ? 50 : 64;
   const isAnswered = selectedChoice !== null;
-  const fontSize = choices.some((choice) => choice.length > LONG_CHOICE_LENGTH) ? 16 : 20;
+  const fontSize = isSmallScreen || choices.some((choice) => choice.length > LONG_CHOICE_LENGTH) ? 16 : 20;
   const feedback =
     selectedChoice === answer.text ? t('session.correct') : t('session.wrongChoice', { answer: answer.text });
   useAnnouncement(isAnswered ? feedback : undefined);

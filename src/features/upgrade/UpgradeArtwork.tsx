@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../ui/layout';
-import { useIsShortWindow } from '../../ui/useIsShortWindow';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 import { Waveform } from '../../ui/Waveform';
 
 export function UpgradeArtwork() {
-  if (useIsShortWindow()) return null;
+  if (useIsSmallScreen()) return null;
   return (
     <View style={[layout.centered, styles.artwork]}>
       <Waveform variant="long" height={112} barWidth={9} />

@@ -4,7 +4,7 @@ export const LIBRARY_MESSAGES = {
     speaking: 'Ich spreche',
     search: 'Themen und Wörter suchen',
     anyLevel: 'Jedes Niveau',
-    add: 'Zu meinen Listen hinzufügen',
+    add: 'Als Liste hinzufügen',
     added: 'Dabei',
     alreadyAdded: 'Dieses Paket ist schon in deinen Listen.',
     openList: 'Meine Liste öffnen',

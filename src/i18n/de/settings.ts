@@ -50,7 +50,7 @@ export const SETTINGS_MESSAGES = {
     title: 'Einmal zahlen.\nFür immer üben.',
     subtitle: 'Kein Abo und kein Konto.',
     reasons: {
-      'daily-limit': 'Die Gratisrunden für heute sind verbraucht',
+      'daily-limit': 'Heute keine Gratisrunde mehr',
       'locked-mode': 'Dieser Modus gehört zu Pro',
     },
     benefits: {
@@ -64,7 +64,7 @@ export const SETTINGS_MESSAGES = {
       },
       follow: {
         title: 'Modus „Echo“',
-        message: 'Hör jeden Satz und sprich ihn nach.',
+        message: 'Anhören und nachsprechen.',
       },
     },
     buy: 'Pro kaufen · {{price}}',
@@ -101,7 +101,7 @@ export const SETTINGS_MESSAGES = {
     },
   },
   about: {
-    title: 'Info und Datenschutz',
+    title: 'Über die App',
     version: 'Version {{version}}',
     privacy: {
       title: 'Deine Daten bleiben bei dir',

@@ -15,9 +15,10 @@ export const TRANSFER_MESSAGES = {
       title: 'Liste wird gelesen',
       message: 'Ein großer Stapel kann einige Sekunden dauern.',
     },
-    counts_one: '{{count, number}} Zeile · {{importedCount, number}} importiert, {{skippedCount, number}} übersprungen',
+    counts_one:
+      '{{count, number}} Zeile · {{importedCount, number}} importiert, {{skippedCount, number}}\u00A0übersprungen',
     counts_other:
-      '{{count, number}} Zeilen · {{importedCount, number}} importiert, {{skippedCount, number}} übersprungen',
+      '{{count, number}} Zeilen · {{importedCount, number}} importiert, {{skippedCount, number}}\u00A0übersprungen',
     column: 'Spalte {{number}}',
     noColumn: 'Keine',
     noteColumn: 'Notiz',
@@ -179,11 +180,11 @@ export const TRANSFER_MESSAGES = {
     title: 'Teilen',
     file: 'Datei teilen',
     qrCode: 'QR-Code für {{name}}',
-    message_one: '{{count}} Paar. Dein Fortschritt bleibt privat.\nTippe auf dem anderen Handy auf „Scannen“.',
-    message_other: '{{count}} Paare. Dein Fortschritt bleibt privat.\nTippe auf dem anderen Handy auf „Scannen“.',
+    message_one: '{{count}} Paar. Dein Fortschritt bleibt privat. Tippe auf dem anderen Handy auf „Scannen“.',
+    message_other: '{{count}} Paare. Dein Fortschritt bleibt privat. Tippe auf dem anderen Handy auf „Scannen“.',
     dense: 'Dieser Code ist sehr fein. Lässt er sich nicht scannen, teile die Datei.',
     tooLarge: {
-      title: 'Zu lang für einen QR-Code',
+      title: 'Zu lang für einen Code',
       message: 'Teile „{{name}}“ stattdessen als Datei. Dein Fortschritt bleibt privat.',
     },
   },

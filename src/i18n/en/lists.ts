@@ -81,6 +81,7 @@ export const LISTS_MESSAGES = {
   },
   pairForm: {
     newTitle: 'New pair',
+    nextTitle: 'Next pair',
     editTitle: 'Edit pair',
     note: 'Note (optional)',
     placeholders: { a: 'A word or a question', b: 'Its meaning or answer' },

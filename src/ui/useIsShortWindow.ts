@@ -1,8 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const SHORT_WINDOW_HEIGHT = 700;
-
-/** True on small phones, where decoration gives way to content. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-}
