@@ -6,6 +6,12 @@ import { Text } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './Touchable';
 
+// In the dark scheme `surface` is darker than `track`, so it would look like the unselected part.
+const SELECTED_COLORS = {
+  light: { background: 'surface', foreground: 'text' },
+  dark: { background: 'primary', foreground: 'onPrimary' },
+} as const;
+
 interface SegmentedControlProps<Value> {
   label: string;
   segments: { value: Value; label: string; isDisabled?: boolean }[];
@@ -15,6 +21,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ label, segments, selectedValue, onSelect }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const selectedColors = SELECTED_COLORS[colors.isDark ? 'dark' : 'light'];
 
   function handleSelect(value: Value) {
     void selectionAsync();
@@ -32,11 +39,15 @@ export function SegmentedControl<Value>({ label, segments, selectedValue, onSele
             aria-checked={isSelected}
             disabled={segment.isDisabled}
             onPress={() => handleSelect(segment.value)}
-            style={[layout.centered, styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={[
+              layout.centered,
+              styles.segment,
+              isSelected && { backgroundColor: colors[selectedColors.background] },
+            ]}
           >
             <Text
               variant="label"
-              color={isSelected ? 'text' : 'textMuted'}
+              color={isSelected ? selectedColors.foreground : 'textMuted'}
               isCentered
               style={segment.isDisabled && styles.disabled}
             >

@@ -12,6 +12,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { ImmersiveContext, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 import { DueCard } from './DueCard';
 import type { HomeData } from './homeData';
