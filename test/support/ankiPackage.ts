@@ -55,7 +55,8 @@ function insertSchema18Metadata(database: Database, { deckName = 'Default', note
 }
 
 async function createCollection(deck: Deck, isSchema18: boolean): Promise<Uint8Array> {
-  const database = new (await initSqlJs()).Database();
+  const sqlJs = await initSqlJs();
+  const database = new sqlJs.Database();
   database.run(
     'BEGIN; CREATE TABLE notes (id INTEGER PRIMARY KEY, mid INTEGER, flds TEXT); CREATE TABLE cards (did INTEGER, odid INTEGER)',
   );
@@ -66,7 +67,8 @@ async function createCollection(deck: Deck, isSchema18: boolean): Promise<Uint8A
     }
   }
   database.run('COMMIT');
-  (isSchema18 ? insertSchema18Metadata : insertSchema11Metadata)(database, deck);
+  if (isSchema18) insertSchema18Metadata(database, deck);
+  else insertSchema11Metadata(database, deck);
   const collection = database.export();
   database.close();
   if (!isSchema18) return collection;

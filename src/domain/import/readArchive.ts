@@ -28,6 +28,11 @@ function identifyUnsupportedArchive(members: UnzipFileInfo[]): ImportError {
   return { kind: 'unsupported-format' };
 }
 
+function findNewestCollection(members: UnzipFileInfo[]): UnzipFileInfo | undefined {
+  const collectionName = COLLECTION_NAMES.find((name) => members.some((member) => member.name === name));
+  return members.find((member) => member.name === collectionName);
+}
+
 /** Returns null, before allocating, if the collection exceeds MAX_COLLECTION_BYTES. */
 function extractCollection(archive: Uint8Array, member: UnzipFileInfo): Uint8Array | null {
   if (member.originalSize > MAX_COLLECTION_BYTES) return null;
@@ -42,7 +47,7 @@ export async function readArchive(
 ): Promise<ImportTable | ImportError> {
   try {
     const members = listZipMembers(archive);
-    const member = COLLECTION_NAMES.map((name) => members.find((candidate) => candidate.name === name)).find(Boolean);
+    const member = findNewestCollection(members);
     if (!member) return identifyUnsupportedArchive(members);
     const collection = extractCollection(archive, member);
     if (!collection) return { kind: 'decompressed-too-large', maxByteCount: MAX_COLLECTION_BYTES };

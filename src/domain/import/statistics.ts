@@ -6,6 +6,11 @@ export function calculateFraction<Value>(
   return values.length === 0 ? 0 : values.filter(predicate).length / values.length;
 }
 
+export function calculateMatchFraction(values: readonly string[], pattern: RegExp): number {
+  // Unlike `test`, `search` keeps no state in a pattern with the g flag.
+  return calculateFraction(values, (value) => value.search(pattern) !== -1);
+}
+
 /** Of equally frequent values, returns the one that reaches that count first. */
 export function findMostFrequent<Value>(values: readonly Value[]): Value | undefined {
   const countByValue = new Map<Value, number>();
@@ -20,4 +25,9 @@ export function findMostFrequent<Value>(values: readonly Value[]): Value | undef
     }
   }
   return mostFrequent;
+}
+
+/** Whether at least half of `numbers` after the first exceed their predecessor by 1. */
+export function isMostlyConsecutive(numbers: readonly number[]): boolean {
+  return calculateFraction(numbers.slice(1), (number, index) => number - 1 === numbers[index]) >= 0.5;
 }

@@ -35,12 +35,17 @@ test('a list that needs over 2,500 characters has no payload', () => {
   expect(encodeQrPayload(LIST, createIncompressiblePairs(80))).toEqual({ kind: 'too-long' });
 });
 
-test('the longest payload of a growing list is just within 2,500 characters', () => {
+describe('the longest payload of a growing list', () => {
   const pairs = createIncompressiblePairs(80);
-
   const lengths = pairs.map((_, pairCount) => encodeQrPayload(LIST, pairs.slice(0, pairCount)).payload?.length ?? 0);
 
-  expect(Math.ceil(Math.max(...lengths) / 100) * 100).toBe(2500);
+  test('is within 2,500 characters', () => {
+    expect(Math.max(...lengths)).toBeLessThanOrEqual(2500);
+  });
+
+  test('comes within 100 characters of the limit', () => {
+    expect(Math.max(...lengths)).toBeGreaterThan(2400);
+  });
 });
 
 test('a long list that compresses well is encoded whole', () => {

@@ -48,9 +48,8 @@ function findLanguage(term: string): LanguageCode | undefined {
 
 function findRole(term: string): ColumnRole | undefined {
   if (findLanguage(term)) return 'language';
-  return (
-    ROLE_BY_NAME.get(term) ?? (term.length > 2 && term.endsWith('s') ? ROLE_BY_NAME.get(term.slice(0, -1)) : undefined)
-  );
+  const singularTerm = term.length > 2 && term.endsWith('s') ? term.slice(0, -1) : term;
+  return ROLE_BY_NAME.get(term) ?? ROLE_BY_NAME.get(singularTerm);
 }
 
 /** Returns the whole name if it is known, and otherwise its words. A single letter is a name only on its own. */
@@ -65,9 +64,9 @@ export function parseColumnName(name: string): ColumnName {
   const roles = terms.map(findRole);
   const role = ROLES_BY_PRECEDENCE.find((candidate) => roles.includes(candidate)) ?? null;
   const isFullyKnown = role !== null && terms.every((term) => findRole(term) ?? NEUTRAL_WORDS.has(term));
+  if (isFullyKnown) return { role, language: terms.map(findLanguage).findLast(Boolean) ?? null, isFullyKnown };
   // Among unknown words, "de" or "en" is a preposition rather than a language code.
-  const languageTerms = isFullyKnown ? terms : terms.filter((term) => LANGUAGE_BY_NAME.has(term));
-  const language = languageTerms.map(findLanguage).findLast(Boolean) ?? null;
+  const language = terms.map((term) => LANGUAGE_BY_NAME.get(term)).findLast(Boolean) ?? null;
   return { role: role === 'language' && !language ? null : role, language, isFullyKnown };
 }
 
@@ -91,5 +90,8 @@ export function looksLikeHeader(cells: string[], minKnownNameCount: number): boo
   if (cells.length > 2 && ROW_NUMBER_NAME_PATTERN.test(cells[0] ?? '')) return true;
   const containsSentence = cells.some((cell) => cell.length > MAX_NAME_LENGTH || cell.includes('?'));
   if (knownCells.length === 1) return knownCells.some(isUnambiguousName) && !containsSentence;
-  return new Set(knownCells.map(parseColumnName).map(({ role, language }) => `${role} ${language}`)).size > 1;
+  const knownNames = knownCells.map(parseColumnName);
+  // "Chapter, Level, Drug, Indication" names the metadata beside two sides whose names are unknown.
+  if (knownNames.every(({ role }) => role === 'metadata')) return cells.length >= knownNames.length + 2;
+  return new Set(knownNames.map(({ role, language }) => `${role} ${language}`)).size > 1;
 }

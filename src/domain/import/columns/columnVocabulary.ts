@@ -1,5 +1,9 @@
 /** What a column holds. `detail` is supporting text, such as an example, and `metadata` is never practised. */
-export type ColumnRole = 'front' | 'back' | 'language' | 'reading' | 'detail' | 'note' | 'metadata';
+export type ColumnRole = 'front' | 'back' | 'language' | 'article' | 'reading' | 'detail' | 'note' | 'metadata';
+
+export function isSideRole(role: ColumnRole | null): boolean {
+  return role === 'front' || role === 'back' || role === 'language';
+}
 
 /** Back-side names that are rarely the first entry of a word list, unlike "back". */
 export const UNAMBIGUOUS_BACK_NAMES =
@@ -19,6 +23,12 @@ export const COLUMN_NAMES_BY_ROLE: [ColumnRole, string][] = [
       'credit, add reverse, q prompt, a prompt',
   ],
   [
+    // Languages without a LanguageCode. The others are in LANGUAGE_NAMES.
+    'language',
+    'afrikaans, bengali, cantonese, esperanto, estonian, farsi, icelandic, irish, latein, latin, latvian, ' +
+      'lithuanian, nepali, persian, persisch, punjabi, sanskrit, slovenian, swahili, tamil, telugu, urdu, welsh',
+  ],
+  [
     'reading',
     'reading, pronunciation, pinyin, zhuyin, jyutping, kana, hiragana, katakana, furigana, romaji, onyomi, kunyomi, ' +
       'romanization, romanisation, transliteration, transcription, ipa, phonetic, aussprache, lautschrift, ' +
@@ -28,7 +38,7 @@ export const COLUMN_NAMES_BY_ROLE: [ColumnRole, string][] = [
     'detail',
     'example, sentence, context, usage, extra, info, information, detail, explanation, mnemonic, synonym, plural, ' +
       'gender, article, artikel, genus, conjugation, etymology, clarifier, footnote, beispiel, beispielsatz, satz, ' +
-      'erklärung, exemple, ejemplo, esempio, exemplo, пример, 例文, 例句, text 3, side 3',
+      'erklärung, exemple, ejemplo, esempio, exemplo, пример, 例文, 例句',
   ],
   [
     'note',

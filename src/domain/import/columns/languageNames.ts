@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '../../languages/languages';
 
-/** Names that headers use besides the English, German and native ones. Model-written. */
+/** Names of languages and scripts that headers use besides the English, German and native ones. Model-written. */
 const OTHER_NAMES: Partial<Record<LanguageCode, string>> = {
   ar: 'arabe árabe arabo арабский عربي',
   de: 'allemand alemán tedesco alemão duits niemiecki němčina germană almanca njemački nemački gjermanisht német tyska немецкий німецька немски ドイツ語 德语 독일어 الألمانية',
@@ -8,9 +8,10 @@ const OTHER_NAMES: Partial<Record<LanguageCode, string>> = {
   es: 'espagnol spagnolo espanhol spaans hiszpański castellano испанский іспанська スペイン語 西班牙语',
   fil: 'tagalog',
   fr: 'francés francese francês frans francuski franceză французский французька フランス語 法语',
+  hi: 'devanagari',
   it: 'italien italiaans włoski итальянский італійська',
   ja: 'japonais japonés giapponese японский 日语 일본어',
-  ko: 'coréen coreano корейский 韓国語 韩语',
+  ko: 'hangul hangeul coréen coreano корейский 韓国語 韩语',
   nb: 'bokmål',
   nl: 'néerlandais neerlandés olandese',
   pl: 'polonais polaco польский польська',

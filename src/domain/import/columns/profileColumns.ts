@@ -5,9 +5,10 @@ import { extractCellText } from '../cellText';
 import { MAX_COLUMN_COUNT, type CellFormat, type TableRow } from '../importTable';
 import { calculateFraction } from '../statistics';
 
+import { findArticleLanguage } from './articles';
 import { inferColumnRole } from './columnContent';
 import { parseColumnName } from './columnNames';
-import type { ColumnRole } from './columnVocabulary';
+import { isSideRole, type ColumnRole } from './columnVocabulary';
 
 const SAMPLE_RUN_COUNT = 5;
 const SAMPLE_RUN_LENGTH = 20;
@@ -18,7 +19,7 @@ export interface ColumnProfile {
   name: string | null;
   /** From the name, or else from the content. Null is ordinary text. */
   role: ColumnRole | null;
-  /** The language in the name. */
+  /** The language in the name, or that of a column of articles. */
   language: LanguageCode | null;
   /** The non-empty values of the sampled rows, cut to MAX_NOTE_LENGTH. */
   values: string[];
@@ -41,6 +42,14 @@ function countColumns(rows: TableRow[], columnNames: string[]): number {
   return Math.min(columnCount, MAX_COLUMN_COUNT);
 }
 
+function classifyColumn(name: string, values: string[], headwords: string[]): Pick<ColumnProfile, 'role' | 'language'> {
+  const { role, language } = parseColumnName(name);
+  // Under the name "Answer", articles are the answers of a grammar exercise.
+  const articleLanguage = isSideRole(role) ? null : findArticleLanguage(values);
+  if (articleLanguage) return { role: 'article', language: articleLanguage };
+  return { role: role ?? inferColumnRole(values, headwords), language };
+}
+
 /** Describes each column of `dataRows`. There are always at least two. */
 export function profileColumns(dataRows: TableRow[], columnNames: string[], cellFormat: CellFormat): ColumnProfile[] {
   const sampledRows = sampleRows(dataRows);
@@ -51,8 +60,7 @@ export function profileColumns(dataRows: TableRow[], columnNames: string[], cell
     const texts = sampledRows.map((row) => extractCellText(row.cells[index], cellFormat));
     const values = texts.map((text) => text.slice(0, MAX_NOTE_LENGTH));
     const name = extractCellText(columnNames[index], cellFormat);
-    const { role: namedRole, language } = parseColumnName(name);
-    const role = namedRole ?? inferColumnRole(values, headwords);
+    const { role, language } = classifyColumn(name, values, headwords);
     const isMostlyEmpty = calculateFraction(values, Boolean) < 0.5;
     const isMostlyCloze = calculateFraction(texts, containsCloze) > 0.5;
     profiles.push({
@@ -64,7 +72,7 @@ export function profileColumns(dataRows: TableRow[], columnNames: string[], cell
       isMostlyEmpty,
       isMostlyCloze,
     });
-    if (headwords.length === 0 && role !== 'metadata' && !isMostlyEmpty) headwords = values;
+    if (headwords.length === 0 && role !== 'metadata' && role !== 'article' && !isMostlyEmpty) headwords = values;
   }
   return profiles;
 }

@@ -1,13 +1,12 @@
 import type { LanguageCode } from '../../languages/languages';
-import { calculateFraction } from '../statistics';
+import { calculateMatchFraction } from '../statistics';
 
 import type { ColumnProfile } from './profileColumns';
+import { HAN_OR_KANA_PATTERN, KANA_PATTERN } from './scriptPatterns';
 
 const MIN_SCRIPT_FRACTION = 0.6;
 const MIN_MARKER_FRACTION = 0.1;
 
-const HAN_PATTERN = /\p{Script=Han}/u;
-const KANA_PATTERN = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const PERSIAN_OR_URDU_LETTER_PATTERN = /[پچژگکیے]/;
 
 /** Scripts that one supported language uses. A single Greek letter is a symbol. */
@@ -40,23 +39,21 @@ const LANGUAGE_BY_MARKER_PATTERN: [RegExp, LanguageCode][] = [
 ];
 
 function findLanguageByScript(values: string[], columns: ColumnProfile[]): LanguageCode | undefined {
-  const usesScript = (...patterns: RegExp[]) =>
-    calculateFraction(values, (value) => patterns.some((pattern) => pattern.test(value))) >= MIN_SCRIPT_FRACTION;
-  if (usesScript(HAN_PATTERN, KANA_PATTERN)) {
+  const usesScript = (pattern: RegExp) => calculateMatchFraction(values, pattern) >= MIN_SCRIPT_FRACTION;
+  if (usesScript(HAN_OR_KANA_PATTERN)) {
     // A list of kanji has kana only in its readings.
     const readings = columns.filter((column) => column.role === 'reading').flatMap((column) => column.values);
     const hasKanjiColumn = columns.some((column) => column.name?.toLowerCase().includes('kanji'));
     return hasKanjiColumn || KANA_PATTERN.test([...values, ...readings].join('')) ? 'ja' : 'zh';
   }
-  if (calculateFraction(values, (value) => PERSIAN_OR_URDU_LETTER_PATTERN.test(value)) >= MIN_MARKER_FRACTION)
-    return undefined;
+  if (calculateMatchFraction(values, PERSIAN_OR_URDU_LETTER_PATTERN) >= MIN_MARKER_FRACTION) return undefined;
   return LANGUAGE_BY_SCRIPT_PATTERN.find(([pattern]) => usesScript(pattern))?.[1];
 }
 
 function findLanguageByMarkers(values: string[]): LanguageCode | undefined {
   const lowerCaseValues = values.map((value) => value.toLowerCase());
   const matches = LANGUAGE_BY_MARKER_PATTERN.filter(
-    ([pattern]) => calculateFraction(lowerCaseValues, (value) => pattern.test(value)) >= MIN_MARKER_FRACTION,
+    ([pattern]) => calculateMatchFraction(lowerCaseValues, pattern) >= MIN_MARKER_FRACTION,
   );
   return matches.length === 1 ? matches[0]?.[1] : undefined;
 }

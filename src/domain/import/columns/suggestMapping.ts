@@ -1,13 +1,11 @@
 import type { ColumnMapping } from '../importTable';
 
 import { parseColumnName } from './columnNames';
+import { isSideRole } from './columnVocabulary';
+import { findArticleMapping } from './prependArticles';
 import type { ColumnProfile } from './profileColumns';
 
 const LETTER_PATTERN = /\p{L}/u;
-
-function isNamedSide({ role }: ColumnProfile): boolean {
-  return role === 'front' || role === 'back' || role === 'language';
-}
 
 /** From the best candidate for a side to the worst. */
 const RANK = { namedSide: 0, text: 1, supportingText: 2, sparseOrRepetitive: 3, empty: 4, namedMetadata: 5 };
@@ -18,15 +16,15 @@ function rankColumn(column: ColumnProfile, columns: ColumnProfile[]): number {
   // "Source" is a side before "Target", and a citation in the last column.
   const isUnpairedFront =
     role === 'front' && !columns.slice(index).some((other) => other.role === 'back' || other.role === 'language');
-  if (isNamedSide(column) && !isUnpairedFront) return isMostlyEmpty ? RANK.supportingText : RANK.namedSide;
+  if (isSideRole(role) && !isUnpairedFront) return isMostlyEmpty ? RANK.supportingText : RANK.namedSide;
   if (values.length === 0) return RANK.empty;
-  if (isMostlyEmpty || role === 'metadata') return RANK.sparseOrRepetitive;
+  if (isMostlyEmpty || role === 'metadata' || role === 'article') return RANK.sparseOrRepetitive;
   return role === null || isUnpairedFront || index === 0 ? RANK.text : RANK.supportingText;
 }
 
 /** "Simplified" and "Traditional" are both fronts, so neither is the answer to the other. */
 function isSameSide(column: ColumnProfile, other: ColumnProfile): boolean {
-  return isNamedSide(column) && column.role === other.role && column.language === other.language;
+  return isSideRole(column.role) && column.role === other.role && column.language === other.language;
 }
 
 function suggestSides(columns: ColumnProfile[]): [number, number] {
@@ -43,10 +41,11 @@ function suggestSides(columns: ColumnProfile[]): [number, number] {
 
 /** A column that the header names as the note is taken even if few rows have one. Any other must be mostly filled. */
 function suggestNoteColumn(columns: ColumnProfile[], columnA: number, columnB: number): number | null {
-  const otherColumns = columns.filter(({ index }) => index !== columnA && index !== columnB);
+  const articleColumn = findArticleMapping(columns, { columnA, columnB, noteColumn: null })?.articleColumn;
+  const otherColumns = columns.filter(({ index }) => ![columnA, columnB, articleColumn].includes(index));
   const isSupportingText = (column: ColumnProfile) =>
     column.role !== 'metadata' &&
-    !isNamedSide(column) &&
+    !isSideRole(column.role) &&
     !column.isMostlyEmpty &&
     !column.isMostlyCloze &&
     column.values.some((value) => LETTER_PATTERN.test(value));

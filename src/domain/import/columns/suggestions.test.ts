@@ -5,7 +5,7 @@ describe('header', () => {
   test.each([
     'Front,Back', 'QUESTIONS,ANSWERS', 'Q,A', 'Side A,Side B', 'de,en', 'Wort,Übersetzung', 'Latin,English',
     'german_word,englishWord', 'Drug,Definition', 'Français,Anglais', 'Country,Capital', 'Word,Tamil', 'eng,rus',
-    'id,name,symbol',
+    'id,name,symbol', 'Chapter,Level,Drug,Indication',
   ])('%s is a header', (firstRow) => {
     expect(previewText(`${firstRow}\nPuls,pulse`).options.hasHeader).toBe(true);
   });
@@ -13,7 +13,7 @@ describe('header', () => {
   // prettier-ignore
   test.each([
     'der Arzt,doctor', 'Frage,question', 'Deutsch,German', 'Rücken,back', 'German shepherd,Schäferhund', 'de,of',
-    'nein,no', 'a,b', 'vastaus,answer', 'What is spoken in Brazil?,Portuguese',
+    'nein,no', 'a,b', 'vastaus,answer', 'Bild,picture', 'What is spoken in Brazil?,Portuguese',
   ])('%s is a pair', (firstRow) => {
     expect(previewText(`${firstRow}\nPuls,pulse`).options.hasHeader).toBe(false);
   });
@@ -52,6 +52,25 @@ describe('sides', () => {
     ['a transcription', 'Puls\t[pʊls]\tpulse\nWunde\t[ˈvʊndə]\twound', 0, 2],
     ['example sentences', 'der Puls\tIch messe den Puls.\tpulse\ndie Wunde\tDie Wunde heilt gut.\twound', 0, 2],
     ['sound tags', 'Puls\t[sound:1.mp3]\tpulse\nWunde\t[sound:2.mp3]\twound', 0, 2],
+    ['parts of speech', 'heilen\tverb\tto heal\nblass\tadj.\tpale', 0, 2],
+    ['grammar terms', 'noun\tNomen\tnames a thing\nadjective\tAdjektiv\tdescribes it', 0, 1],
+    ['symbols that start their answers', 'O\tOxygen\t8\nC\tCarbon\t6', 0, 1],
+    ['a constant first column', 'Station,Puls,pulse\nStation,Wunde,wound\nStation,Bett,bed\nStation,Arm,arm', 1, 2],
+    ['the name of a script', 'Hangul,Deutsch,English\n맥박,Puls,pulse', 0, 1],
+    ['an unsupported language', 'Latin,Deutsch,English\nvulnus,Wunde,wound', 0, 1],
+    ['numbered text columns', 'Picture 1\tText 2\tText 3\tText 4\n1.png\tWunde\twound\topen', 1, 2],
+    [
+      'a romanization',
+      'рука,ruka,arm\nрот,rot,mouth\nнос,nos,nose\nнога,noga,leg\nзуб,zub,tooth\nзуд,zud,itch\nухо,ukho,ear\nукол,ukol,shot',
+      0,
+      2,
+    ],
+    [
+      'a translation from another script',
+      'рука,arm,left\nрот,mouth,open\nнос,nose,runny\nнога,leg,sore\nзуб,tooth,loose\nзуд,itch,mild\nухо,ear,inner\nукол,shot,daily',
+      0,
+      1,
+    ],
   ])('are found in a table with %s', (_, text, columnA, columnB) => {
     expect(previewText(text).options).toMatchObject({ columnA, columnB });
   });

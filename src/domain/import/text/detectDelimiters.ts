@@ -2,19 +2,21 @@ import { containsCloze } from '../anki/cloze';
 import type { Delimiters } from '../importTable';
 import { calculateFraction, findMostFrequent } from '../statistics';
 
+import { CSV_DELIMITERS, SPACED_DASHES, splitRecord } from './splitRecords';
+
 const SAMPLE_LENGTH = 16_000;
 const MAX_SAMPLE_LINE_COUNT = 200;
 const MAX_CUSTOM_CANDIDATE_COUNT = 3;
 
-// Candidates with equal scores win in this order, with custom delimiters between the two groups.
-const STANDARD_DELIMITERS = ['\t', ';', ',', '|'];
-const TYPED_DELIMITERS = [' - ', ' – ', ' — ', '=', '→', '：', '，', '；', ':', '\u3000', '  ', '–', '—', '-'];
+const TYPED_DELIMITERS = ['=', '→', '：', '，', '；', ':', '\u3000', '  ', '–', '—', '-'];
 
 /** A tab is almost never part of the text, and a typed delimiter often is. */
 const TAB_WEIGHT = 1.6;
 const TYPED_WEIGHT = 0.95;
 /** For punctuation that is followed by a space, as in a sentence. */
 const PROSE_WEIGHT = 0.9;
+/** In "Tachykardie: schneller Puls, über 100", the colon outranks the comma. */
+const PROSE_COLON_WEIGHT = 0.91;
 /** Small, so that varying cell counts only separate candidates that split about as many lines. */
 const MAX_INCONSISTENCY_PENALTY = 0.04;
 /** Below this score, a candidate splits too few lines to be the delimiter. */
@@ -29,6 +31,9 @@ const NON_DATA_LINE_PATTERN = /^(?:# |\/\/|[\s;,|:=-]*$)/;
 /** "<sep>", a run of symbols such as "---" or "=>", or one symbol that sentences do not use. */
 const CUSTOM_DELIMITER_PATTERN = /<[\w-]{1,12}>|[-=#@$%^&*~+|\\/<>:;§]{2,}|[#@$~^§]| \/ /g;
 const PROSE_PUNCTUATION_PATTERN = /^[,;:]$/;
+const LEADING_SPACE_OR_SUFFIX_PATTERN = /^(?:-\p{Ll}{0,3})? /u;
+const LEADING_QUANTITY_PATTERN = /^\d+ [\p{L}%°]/u;
+const TRAILING_DIGIT_PATTERN = /\d$/;
 const SENTENCE_PUNCTUATION_PATTERN = /, |[-–—:=]/g;
 const BLANK_LINES_PATTERN = /\n{2,}/;
 
@@ -63,14 +68,28 @@ function countFilledCells(cells: string[]): number {
   return cells.filter((cell) => cell.trim() !== '').length;
 }
 
+/** Whether each delimiter between `cells` stands inside a phrase: "dog, hound", "der Arm,-e" or "1,5 mg". */
+function isOnePhrase([firstCell = '', ...otherCells]: string[]): boolean {
+  const isDecimal = TRAILING_DIGIT_PATTERN.test(firstCell) && LEADING_QUANTITY_PATTERN.test(otherCells[0] ?? '');
+  return isDecimal || otherCells.every((cell) => LEADING_SPACE_OR_SUFFIX_PATTERN.test(cell));
+}
+
 function isProsePunctuation(delimiter: string, rows: string[][]): boolean {
-  const isFollowedBySpace = (cells: string[]) => cells.slice(1).every((cell) => cell.startsWith(' '));
-  return PROSE_PUNCTUATION_PATTERN.test(delimiter) && calculateFraction(rows, isFollowedBySpace) > 0.5;
+  return PROSE_PUNCTUATION_PATTERN.test(delimiter) && calculateFraction(rows, isOnePhrase) > 0.5;
+}
+
+function getDelimiterWeight(delimiter: string, rows: string[][]): number {
+  if (isProsePunctuation(delimiter, rows)) return delimiter === ':' ? PROSE_COLON_WEIGHT : PROSE_WEIGHT;
+  return CSV_DELIMITERS.includes(delimiter) ? 1 : TYPED_WEIGHT;
+}
+
+function findMostFrequentDash(lines: string[]): string {
+  return findMostFrequent(lines.flatMap((line) => SPACED_DASHES.filter((dash) => line.includes(dash)))) ?? ' - ';
 }
 
 /** Scores by the fraction of lines that `delimiter` splits, and the fraction that it splits into the same cell count. */
 function scoreDelimiter(lines: string[], delimiter: string): number {
-  const rows = lines.map((line) => line.split(delimiter)).filter((cells) => cells.length > 1);
+  const rows = lines.map((line) => splitRecord(line, delimiter)).filter((cells) => cells.length > 1);
   const splitFraction = rows.length / lines.length;
   // A delimiter that only pads lines is the last resort: an export of cloze notes has one filled cell per row.
   if (!rows.some((cells) => countFilledCells(cells) > 1)) return splitFraction * MIN_SCORE;
@@ -78,11 +97,11 @@ function scoreDelimiter(lines: string[], delimiter: string): number {
 
   const usualCellCount = findMostFrequent(rows.map((cells) => cells.length));
   const inconsistentFraction = calculateFraction(rows, (cells) => cells.length !== usualCellCount);
-  const isProse = isProsePunctuation(delimiter, rows);
-  const weight = (isProse ? PROSE_WEIGHT : 1) * (STANDARD_DELIMITERS.includes(delimiter) ? 1 : TYPED_WEIGHT);
+  const weight = getDelimiterWeight(delimiter, rows);
   return splitFraction * weight * (1 - MAX_INCONSISTENCY_PENALTY * inconsistentFraction);
 }
 
+/** Of `candidates` with equal scores, the first wins. */
 function findBestDelimiter(lines: string[], candidates: string[]): { delimiter: string; score: number } {
   let best = { delimiter: '\t', score: 0 };
   for (const delimiter of candidates) {
@@ -121,9 +140,9 @@ export function detectDelimiters(text: string, known: Partial<Delimiters>): Deli
   const sample = createSample(text);
   const isTruncated = text.length > SAMPLE_LENGTH;
   const customCandidates = findCustomCandidates(sample);
-  const exportCandidates = known.delimiter ? [known.delimiter] : [...STANDARD_DELIMITERS, ...customCandidates];
+  const exportCandidates = known.delimiter ? [known.delimiter] : [...CSV_DELIMITERS, ...customCandidates];
   const lines = splitSample(sample, known.rowDelimiter || '\n', isTruncated);
-  const best = findBestDelimiter(lines, [...exportCandidates, ...TYPED_DELIMITERS]);
+  const best = findBestDelimiter(lines, [...exportCandidates, findMostFrequentDash(lines), ...TYPED_DELIMITERS]);
   const delimiter = known.delimiter || best.delimiter;
   if (known.rowDelimiter) return { delimiter, rowDelimiter: known.rowDelimiter };
   if (delimiter === '\n') return { delimiter, rowDelimiter: '\n\n' };
@@ -138,7 +157,8 @@ export function detectDelimiters(text: string, known: Partial<Delimiters>): Deli
 
   const blocks = splitSample(sample, BLANK_LINES_PATTERN, isTruncated);
   const hasOneSidePerLine = blocks.length > 1 && blocks.every((block) => block.trim().split('\n').length === 2);
-  if (hasOneSidePerLine && !known.delimiter && best.score < RELIABLE_SCORE)
+  if (hasOneSidePerLine && !known.delimiter && best.score < RELIABLE_SCORE) {
     return { delimiter: '\n', rowDelimiter: '\n\n' };
+  }
   return { delimiter, rowDelimiter: '\n' };
 }

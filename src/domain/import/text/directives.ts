@@ -36,9 +36,9 @@ export function getAnkiHeader({ ankiHeaders }: Pick<Directives, 'ankiHeaders'>, 
 
 function findAnkiDelimiter(ankiHeaders: Map<string, string>): string | undefined {
   const name = getAnkiHeader({ ankiHeaders }, 'separator') ?? '';
-  return name.length > 1
-    ? DELIMITER_BY_ANKI_NAME.get(name.toLowerCase())
-    : name || ankiHeaders.get('separator')?.replaceAll(' ', '')[0];
+  if (name.length > 1) return DELIMITER_BY_ANKI_NAME.get(name.toLowerCase());
+  // The value is the character itself, which `getAnkiHeader` cannot tell from padding.
+  return ankiHeaders.get('separator')?.replaceAll(' ', '')[0];
 }
 
 export function extractDirectives(text: string): Directives {

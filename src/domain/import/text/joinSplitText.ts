@@ -1,5 +1,5 @@
 import type { TableRow } from '../importTable';
-import { calculateFraction, findMostFrequent } from '../statistics';
+import { calculateFraction, calculateMatchFraction, findMostFrequent } from '../statistics';
 
 const MIN_MATCHING_FRACTION = 0.8;
 const PAIR_CELL_COUNT = 2;
@@ -36,20 +36,20 @@ export function joinContinuationLines(rows: TableRow[]): TableRow[] {
 /** Tests for rows such as "Hund,dog, hound", in which every delimiter after the first is punctuation. */
 function isTwoColumnProse(rows: TableRow[]): boolean {
   const thirdCells = rows.map((row) => row.cells[PAIR_CELL_COUNT] ?? '').filter(Boolean);
-  if (calculateFraction(thirdCells, (cell) => LEADING_SPACE_PATTERN.test(cell)) < MIN_MATCHING_FRACTION) return false;
+  if (calculateMatchFraction(thirdCells, LEADING_SPACE_PATTERN) < MIN_MATCHING_FRACTION) return false;
   const hasSpacedDelimiters = calculateFraction(rows, (row) => LEADING_SPACE_PATTERN.test(row.cells[1] ?? '')) > 0.5;
   return !hasSpacedDelimiters;
 }
 
-/** Joins what continues a sentence ("dog, hound") or a number ("1,5 mg") to the last column. */
+/** Whether `cell` continues a sentence ("dog, hound") or a number ("1,5 mg") that `previousCell` began. */
+function continuesCell(cell: string, previousCell: string, delimiter: string): boolean {
+  if (LEADING_SPACE_PATTERN.test(cell)) return true;
+  return delimiter === ',' && TRAILING_DIGIT_PATTERN.test(previousCell) && LEADING_DIGIT_PATTERN.test(cell);
+}
+
 function joinPunctuatedCells(cells: string[], columnCount: number, delimiter: string): string[] {
-  const continuesPreviousCell = (index: number) =>
-    LEADING_SPACE_PATTERN.test(cells[index] ?? '') ||
-    (delimiter === ',' &&
-      TRAILING_DIGIT_PATTERN.test(cells[index - 1] ?? '') &&
-      LEADING_DIGIT_PATTERN.test(cells[index] ?? ''));
   let endIndex = columnCount;
-  while (continuesPreviousCell(endIndex)) endIndex += 1;
+  while (continuesCell(cells[endIndex] ?? '', cells[endIndex - 1] ?? '', delimiter)) endIndex += 1;
   return joinCells(cells, columnCount - 1, endIndex, delimiter);
 }
 

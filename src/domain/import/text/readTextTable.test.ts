@@ -42,6 +42,10 @@ describe('delimiters', () => {
     ['symbols in the sides', 'Stroustrup,C++\nincrement,i++ or ++i\nGosling,Java', ','],
     ['trailing tabs', 'Salz,salt\t\nZucker,sugar\t', ','],
     ['plural suffixes', 'der Arm, -e - arm\ndas Bein, -e - leg', ' - '],
+    ['plural suffixes without a space', 'der Arm,-e - arm\ndas Bein,-e - leg', ' - '],
+    ['decimal commas before a dash', '0,5 l - half a litre\n1,5 mg - one and a half milligrams', ' - '],
+    ['commas after a colon', 'Dyspnoe: Atemnot, Luftnot\nEmesis: Erbrechen, Übergeben', ':'],
+    ['a shorter dash inside a side', 'weder - noch – neither - nor\noder – or', ' – '],
     ['a tab in only some rows', 'Salz\tsalt, table salt\nZucker, Rohrzucker\nMehl\tflour, meal', '\t'],
   ])('is not misled by %s', (_, text, delimiter) => {
     expect(previewText(text).options).toMatchObject({ delimiter, rowDelimiter: '\n' });
@@ -49,7 +53,7 @@ describe('delimiters', () => {
 });
 
 describe('layout', () => {
-  test.each([
+  describe.each([
     ['CR line ends', joinSides(',', '\r')],
     ['mixed line ends', 'der Puls,pulse\r\ndie Wunde,wound\ndas Fieber,fever\r'],
     ['a byte order mark before a quote', '\ufeff"der Puls",pulse\ndie Wunde,wound\ndas Fieber,fever'],
@@ -63,10 +67,14 @@ describe('layout', () => {
     ['an empty first column', `,${joinSides(',', '\n,')}`],
     ['a Markdown table', `| Term | Meaning |\n| --- | :--- |\n| ${joinSides(' | ', ' |\n| ')} |`],
     ['a code fence', `\`\`\`csv\n${joinSides(',')}\n\`\`\``],
-  ])('ignores %s', (_, text) => {
-    const preview = previewText(text);
+  ])('with %s', (_, text) => {
+    test('the pairs are unchanged', () => {
+      expect(getSides(previewText(text))).toEqual(SIDES);
+    });
 
-    expect({ sides: getSides(preview), rowCount: preview.rowCount }).toEqual({ sides: SIDES, rowCount: 3 });
+    test('only data rows are counted', () => {
+      expect(previewText(text).rowCount).toBe(3);
+    });
   });
 
   test.each(['#ff0000', '# of chambers', '//', '*', '{x}'])('keeps a first row that starts with %j', (side) => {

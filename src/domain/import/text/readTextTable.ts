@@ -10,6 +10,7 @@ import { joinContinuationLines, joinOverflowCells } from './joinSplitText';
 import { isPlecoExport, removePlecoMarkup } from './pleco';
 import { removePreamble } from './preamble';
 import { isCsvDialect, splitQuotedRecords, splitUnquotedRecords } from './splitRecords';
+import { removeItemNumbers, removeListFormatting } from './typedNotes';
 
 /** 40 lines for each permitted row. Longer text is refused by its line count, without being parsed. */
 const MAX_LINE_COUNT = 200_000;
@@ -49,7 +50,7 @@ function isHtml(directives: Directives): boolean {
 
 /** Reads any delimited `text` with LF line ends. A delimiter that `overrides` omits or leaves empty is detected. */
 export function readTextTable(text: string, overrides: Partial<Delimiters>): ImportTable | TooManyRowsError {
-  const directives = extractDirectives(removeTrailingEmptyRows(text));
+  const directives = extractDirectives(removeListFormatting(removeTrailingEmptyRows(text)));
   const isAnki = directives.ankiHeaders.size > 0;
   const isPleco = !isAnki && isPlecoExport(directives.body);
   const { body, listName } = isPleco ? removePlecoMarkup(directives.body) : directives;
@@ -64,7 +65,9 @@ export function readTextTable(text: string, overrides: Partial<Delimiters>): Imp
 
   const isDeclaredDialect = delimiter === directives.delimiter && rowDelimiter === '\n';
   const isQuoted = !isPleco && (isDeclaredDialect || isCsvDialect(delimiters));
-  const allRows = createRows(isQuoted ? splitQuotedRecords(body, delimiter) : splitUnquotedRecords(body, delimiters));
+  const allRows = isQuoted
+    ? createRows(splitQuotedRecords(body, delimiter))
+    : removeItemNumbers(createRows(splitUnquotedRecords(body, delimiters)));
   if (!isAnki && isGoogleTranslateExport(allRows)) return { ...createGoogleTranslateTable(allRows), delimiters };
 
   const { rows, hasHeader, title } = removePreamble(allRows);

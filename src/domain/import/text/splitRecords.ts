@@ -2,7 +2,11 @@ import Papa from 'papaparse';
 
 import type { Delimiters } from '../importTable';
 
-const CSV_DELIMITERS = ['\t', ';', ',', '|'];
+export const CSV_DELIMITERS = ['\t', ';', ',', '|'];
+export const SPACED_DASHES = [' - ', ' – ', ' — '];
+
+/** Bounds the backtracking stack of the regular expression engine. */
+const MAX_ESCAPED_QUOTE_COUNT = 5000;
 
 const TRAILING_ENTITY_PATTERN = /&(?:nbsp|amp|lt|gt|quot|apos|#\d+|#x[\da-f]+)$/;
 
@@ -11,15 +15,21 @@ export function isCsvDialect({ delimiter, rowDelimiter }: Delimiters): boolean {
   return rowDelimiter === '\n' && CSV_DELIMITERS.includes(delimiter);
 }
 
+/** Autocorrection lengthens only some dashes of a typed list, so a record without `delimiter` is split at its own dash. */
+export function splitRecord(record: string, delimiter: string): string[] {
+  if (!SPACED_DASHES.includes(delimiter) || record.includes(delimiter)) return record.split(delimiter);
+  return record.split(SPACED_DASHES.find((dash) => record.includes(dash)) ?? delimiter);
+}
+
 /** Splits text in which a double quote is an ordinary character. */
 export function splitUnquotedRecords(text: string, { delimiter, rowDelimiter }: Delimiters): string[][] {
   // With one side per line, a further blank line between records must not become an empty side.
-  return text.split(rowDelimiter).map((record) => (delimiter === '\n' ? record.trim() : record).split(delimiter));
+  return text.split(rowDelimiter).map((record) => splitRecord(delimiter === '\n' ? record.trim() : record, delimiter));
 }
 
 /** Removes the spaces around each quoted field, and quotes each field that merely starts with a quote. */
 function repairQuotes(text: string, delimiter: string): string {
-  const quotedField = `"[^"]*(?:""[^"]*){0,5000}"(?= *(?:[${delimiter}]|$))`;
+  const quotedField = `"[^"]*(?:""[^"]*){0,${MAX_ESCAPED_QUOTE_COUNT}}"(?= *(?:[${delimiter}]|$))`;
   const unquotedField = `"[^${delimiter}\\n]*`;
   const fieldStartingWithQuotePattern = new RegExp(
     `(^|[${delimiter}]) {0,8}(?:(${quotedField}) *|(${unquotedField}))`,
