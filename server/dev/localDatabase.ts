@@ -1,5 +1,5 @@
-/** Without a user in the URL, pg uses PGUSER or else the operating system's user name. */
-const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/postgres';
+/** pg takes the port, user and password from PGPORT, PGUSER and PGPASSWORD, or else 5432, USER and none. */
+const DEFAULT_DATABASE_URL = 'postgres://localhost/postgres';
 
 export function getLocalDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;

@@ -1,5 +1,5 @@
 import { DEV_RECEIPT_PUBLIC_KEY, DEV_RECEIPT_SIGNING_KEY } from '../../dev/fakes/devReceiptKeys';
-import { verifyStoredReceipt } from '../../src/domain/purchase/entitlement';
+import { redeemReceipt, verifyStoredReceipt } from '../../src/domain/purchase/entitlement';
 import { derivePublicKey } from '../../src/domain/purchase/receipt';
 import { formatReference } from '../../src/domain/purchase/reference';
 
@@ -156,18 +156,37 @@ describe('signing keys', () => {
 
     expect(await flows.buyPro()).toMatchObject({ kind: 'invalidReceipt' });
   });
+});
 
-  test('an app updated for a rotated key regains Pro at launch', async () => {
-    const { flows, serverUrl, purchaseStore, restartServer } = await startClientAndServer();
-    const { reference } = await flows.buyPro();
-    const receiptSigningKey = '42'.repeat(32);
-    await restartServer({ receiptSigningKey });
-    const receiptPublicKey = derivePublicKey(receiptSigningKey);
+describe('after a key rotation', () => {
+  const receiptSigningKey = '42'.repeat(32);
+  const receiptPublicKey = derivePublicKey(receiptSigningKey);
+
+  async function buyBeforeRotation() {
+    const context = await startClientAndServer();
+    await context.flows.buyPro();
+    await context.restartServer({ receiptSigningKey });
+    const { receiptId, signature } = await context.purchaseStore.getEntitlement();
+    return { ...context, receipt: { receiptId, signature } };
+  }
+
+  test('an updated app regains Pro at launch', async () => {
+    const { serverUrl, purchaseStore, receipt } = await buyBeforeRotation();
     const updatedClient = await createTestClient({ serverUrl, purchaseStore, receiptPublicKey });
 
     await verifyStoredReceipt(updatedClient.dependencies);
     const result = await updatedClient.flows.recheckPendingPurchase();
 
-    expect(result).toEqual({ kind: 'purchased', reference });
+    expect(result).toEqual({ kind: 'purchased', reference: receipt.receiptId });
+  });
+
+  test("a backup's earlier receipt prevents a second charge on another device", async () => {
+    const { serverUrl, openBrowser, gateway, receipt } = await buyBeforeRotation();
+    const otherClient = await createTestClient({ serverUrl, openBrowser, receiptPublicKey });
+    await redeemReceipt(otherClient.dependencies, receipt);
+
+    await otherClient.flows.buyPro();
+
+    expect(gateway.listPaymentIds()).toHaveLength(1);
   });
 });

@@ -1,3 +1,5 @@
+import { createDeferred } from '../../test/support/deferred';
+
 import { createTestClient, startClientAndServer } from './support/testClient';
 import { setLatestPaymentStatus, suspendNextPaymentCreation } from './support/testServer';
 
@@ -83,8 +85,12 @@ describe('after a payment whose confirmation is lost', () => {
 
 test('an app killed on the payment page has Pro after the next launch', async () => {
   const { flows, gateway, serverUrl, purchaseStore, openBrowser } = await startClientAndServer();
-  const pageOpening = Promise.withResolvers();
-  openBrowser.mockImplementation(() => new Promise(() => pageOpening.resolve()));
+  const pageOpening = createDeferred();
+  const pageClosing = createDeferred();
+  openBrowser.mockImplementation(() => {
+    pageOpening.resolve();
+    return pageClosing.promise;
+  });
   void flows.buyPro();
   await pageOpening.promise;
   setLatestPaymentStatus(gateway, { kind: 'paid' });

@@ -1,12 +1,17 @@
-import { executeAdminQuery } from './testDatabase';
+import { createTestDatabase } from './testDatabase';
 
-export default async function checkPostgresConnection() {
+const SETUP_INSTRUCTIONS = `Start PostgreSQL, and set DATABASE_URL to a role with CREATEDB. On Debian or Ubuntu:
+  sudo -u postgres createuser --createdb --pwprompt flashcards
+  sudo -u postgres createdb --owner flashcards flashcards
+  export DATABASE_URL=postgres://flashcards:PASSWORD@localhost/flashcards`;
+
+export default async function checkPostgresAccess() {
   try {
-    await executeAdminQuery('SELECT 1');
+    const database = await createTestDatabase();
+    await database.dropDatabase();
   } catch (error) {
-    throw new Error(
-      `The server tests need PostgreSQL, but the connection failed (${error.message || error.code}). ` +
-        'Start PostgreSQL on localhost:5432, or set DATABASE_URL to a role that may create databases.',
-    );
+    const location = process.env.DATABASE_URL ? 'DATABASE_URL' : 'localhost (DATABASE_URL is not set)';
+    const reason = error.message || error.code;
+    throw new Error(`Cannot create a PostgreSQL test database at ${location}: ${reason}\n${SETUP_INSTRUCTIONS}`);
   }
 }

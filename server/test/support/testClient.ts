@@ -1,8 +1,8 @@
 import { createPurchaseFlows } from '../../../src/domain/purchase/purchaseFlows';
 import { createPurchaseService } from '../../../src/platform/purchase/createPurchaseService';
 import { createManualTimer } from '../../../test/support/manualTimer';
+import { createTestPurchaseStore } from '../../../test/support/testPurchaseStore';
 
-import { createTestPurchaseStore } from './testPurchaseStore';
 import { createTestServer, PUBLIC_KEY, setLatestPaymentStatus } from './testServer';
 
 /** Creates the app's real flows on its real `PurchaseService`. `openBrowser` acts as the user on the payment page. */

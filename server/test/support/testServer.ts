@@ -1,4 +1,5 @@
 import { derivePublicKey } from '../../../src/domain/purchase/receipt';
+import { createDeferred } from '../../../test/support/deferred';
 import { createFakeGateway } from '../../dev/fakeGateway';
 import { createServer, type ServerOptions } from '../../src/createServer';
 
@@ -57,8 +58,8 @@ export async function createServerWithPurchase(status) {
 
 /** Makes the gateway's next `createPayment` call wait until `resumeCall` is called or the test ends. */
 export function suspendNextPaymentCreation(gateway) {
-  const callStart = Promise.withResolvers<void>();
-  const resumption = Promise.withResolvers<void>();
+  const callStart = createDeferred();
+  const resumption = createDeferred();
   const { createPayment } = gateway;
   jest.spyOn(gateway, 'createPayment').mockImplementationOnce(async (purchaseId) => {
     callStart.resolve();

@@ -1,6 +1,6 @@
-import { createTestPurchaseStore } from '../../../server/test/support/testPurchaseStore';
 import { publicKey, receipt } from '../../../test/fixtures/receipt-v1.json';
 import { createManualTimer } from '../../../test/support/manualTimer';
+import { createTestPurchaseStore } from '../../../test/support/testPurchaseStore';
 
 import { redeemReceipt, verifyStoredReceipt } from './entitlement';
 
@@ -42,6 +42,17 @@ describe('redeemReceipt', () => {
     await redeemReceipt(dependencies, FORGED_RECEIPT);
 
     expect(await dependencies.purchaseStore.getEntitlement()).toMatchObject({ pro: false });
+  });
+
+  test.each([
+    ['becomes the pending purchase', null, 'ZZZZZZZZZZZZZZZZZZZZ'],
+    ['does not replace a pending purchase', '11111111111111111111', '11111111111111111111'],
+  ])('a receipt that does not verify %s', async (_description, pendingReference, expectedReference) => {
+    const dependencies = await createDependencies({ pendingReference });
+
+    await redeemReceipt(dependencies, FORGED_RECEIPT);
+
+    expect(await dependencies.purchaseStore.getEntitlement()).toMatchObject({ pendingReference: expectedReference });
   });
 });
 

@@ -1,7 +1,8 @@
 import { DEV_RECEIPT_PUBLIC_KEY } from '../../../dev/fakes/devReceiptKeys';
 import { createFakePurchaseService } from '../../../dev/fakes/fakePurchaseService';
-import { createTestPurchaseStore } from '../../../server/test/support/testPurchaseStore';
+import { createDeferred } from '../../../test/support/deferred';
 import { createManualTimer } from '../../../test/support/manualTimer';
+import { createTestPurchaseStore } from '../../../test/support/testPurchaseStore';
 
 import { createPurchaseFlows } from './purchaseFlows';
 
@@ -195,7 +196,7 @@ describe('recheckPendingPurchase', () => {
 
   test('a stale response does not discard a purchase that started during the request', async () => {
     const { flows, service, store } = await attemptPurchase('unreachable', 'replyLost');
-    const staleResponse = Promise.withResolvers();
+    const staleResponse = createDeferred();
     jest.spyOn(service, 'restorePro').mockReturnValueOnce(staleResponse.promise);
     const recheck = flows.recheckPendingPurchase();
     await flows.buyPro();

@@ -1,0 +1,8 @@
+/** Replaces `Promise.withResolvers`, which Node 20 lacks. */
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
