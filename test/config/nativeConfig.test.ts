@@ -7,6 +7,7 @@ let entitlements;
 let germanInfoPlist;
 let manifest;
 let application;
+let routerOptions;
 
 beforeAll(() => {
   const output = execFileSync(process.execPath, [EXPO_CLI_PATH, 'config', '--type', 'introspect', '--json']);
@@ -15,6 +16,7 @@ beforeAll(() => {
   germanInfoPlist = config.locales.de.ios;
   ({ manifest } = config._internal.modResults.android.manifest);
   [application] = manifest.application;
+  routerOptions = config.extra.router;
 });
 
 function getName(element) {
@@ -36,6 +38,10 @@ function listMimeTypes(action) {
   );
   return intentFilters.flatMap((filter) => filter.data).map(({ $ }) => $['android:mimeType']);
 }
+
+test("no link opens the router's list of routes", () => {
+  expect(routerOptions.sitemap).toBe(false);
+});
 
 describe('Info.plist', () => {
   test('audio is the only background mode', () => {
@@ -119,6 +125,10 @@ describe('AndroidManifest.xml', () => {
 
   test("the QR scanner's metrics backend is removed", () => {
     expect(findServiceAttributes('TransportBackendDiscovery')['tools:node']).toBe('remove');
+  });
+
+  test('a right-to-left phone language does not mirror the interface', () => {
+    expect(application.$['android:supportsRtl']).toBe('false');
   });
 
   test('cloud backup is off', () => {
