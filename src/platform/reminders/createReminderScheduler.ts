@@ -6,6 +6,9 @@ import type { ReminderScheduler } from '../../domain/settings/reminderScheduler'
 const REMINDER_ID = 'daily-reminder';
 
 export function createReminderScheduler(notifications: typeof Notifications): ReminderScheduler {
+  // The default handler shows a banner and plays a sound in the foreground, also while a session listens.
+  notifications.setNotificationHandler(null);
+
   return {
     async requestPermission(channelName) {
       // Android 13 shows the permission prompt only once a channel exists. On iOS this call does nothing.
