@@ -5,6 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { Services } from '../services';
 
 import { AppRoot } from './AppRoot';
+import { removeLocaleExtensions } from './removeLocaleExtensions';
 
 const routeContext = require.context('../app');
 
@@ -13,8 +14,9 @@ export function createApp(createServices: () => Promise<Services>) {
   void preventAutoHideAsync();
 
   return function App() {
+    const deviceLocales = getLocales().map(({ languageTag }) => removeLocaleExtensions(languageTag));
     return (
-      <AppRoot createServices={createServices} deviceLocales={getLocales().map(({ languageTag }) => languageTag)}>
+      <AppRoot createServices={createServices} deviceLocales={deviceLocales}>
         <ExpoRoot context={routeContext} />
       </AppRoot>
     );

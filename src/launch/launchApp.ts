@@ -10,12 +10,15 @@ import { createSessionLauncher } from '../domain/session/sessionLauncher';
 import { createAnnouncements } from '../i18n/announcements';
 import type { AppServices, Services } from '../services';
 
+import { rescheduleReminder } from './rescheduleReminder';
+
 /** Does the work that must precede the first screen. None of it needs the network. */
 export async function launchApp(services: Services, translator: i18n, deviceLocale: string): Promise<AppServices> {
   const database = await openDatabase(services.sqlConnection);
   const purchaseStore = createPurchaseStore(database);
   await abortUnfinishedSessions(database);
   await verifyStoredReceipt({ ...services, purchaseStore });
+  void rescheduleReminder(database, services.reminderScheduler, translator);
 
   const sessionLauncher = createSessionLauncher({
     ...services,
