@@ -14,7 +14,7 @@ async function executeQuery(databaseUrl: string, statement: string) {
   }
 }
 
-export function executeAdminQuery(statement: string) {
+function executeAdminQuery(statement: string) {
   return executeQuery(getLocalDatabaseUrl(), statement);
 }
 

@@ -6,7 +6,7 @@ import type { PairDraft } from '../lists/pair';
 
 import { parseShareFile, serializeShareFile, type SharedList, type ShareFileResult } from './shareFile';
 
-export const MAX_QR_PAYLOAD_LENGTH = 2500;
+const MAX_QR_PAYLOAD_LENGTH = 2500;
 
 /** The gzip signature and compression method (1F 8B 08) in base64. */
 const GZIP_PREFIX = 'H4sI';
