@@ -6,7 +6,7 @@ const BYTES = Uint8Array.of(1, 2, 3);
 const PICKER_COPY_URI = 'file:///var/app/Caches/DocumentPicker/3f2a.csv';
 const INBOX_URI = 'file:///private/var/app/Documents/Inbox/Kapitel%204.csv';
 const CONTENT_URI = 'content://downloads/document/msf%3A31';
-const SHARE_SHEET_URL = 'voice-flashcards://expo-sharing';
+const SHARE_SHEET_URL = 'voiceflashcards://expo-sharing';
 const OUTGOING_URI = 'file:///var/app/Caches/outgoing-files/Station.json';
 const OUTGOING_FILE = { fileName: 'Station.json', mimeType: 'application/json', chunks: ['a', 'ß'] };
 
