@@ -69,13 +69,17 @@ function listScaleEntries(scale: number, spell: Speller): Entry[] {
   const multiples = MULTIPLIERS.flatMap((multiplier) => {
     const multiplierWords = spell(multiplier).sort((first, second) => second.length - first.length);
     return spell(multiplier * scale).map((word) => {
-      const prefix = multiplierWords.find((multiplierWord) => word.startsWith(multiplierWord));
-      return { multiplier, word, scaleWord: prefix ? word.slice(prefix.length) : null };
+      // Several can match: "четыремиллиона" begins with both "четырем" and "четыре".
+      const prefixes = multiplierWords.filter((multiplierWord) => word.startsWith(multiplierWord));
+      return { multiplier, word, suffixes: prefixes.map((prefix) => word.slice(prefix.length)) };
     });
   });
-  return multiples.map(({ multiplier, word, scaleWord }) => {
-    const isShared = multiples.some((other) => other.scaleWord === scaleWord && other.multiplier !== multiplier);
-    return scaleWord && (isShared || multiplier === 1) ? [scale, scaleWord] : [multiplier * scale, word];
+  return multiples.map(({ multiplier, word, suffixes }) => {
+    const otherSuffixes = multiples
+      .filter((other) => other.multiplier !== multiplier)
+      .flatMap((other) => other.suffixes);
+    const scaleWord = suffixes.find((suffix) => multiplier === 1 || otherSuffixes.includes(suffix));
+    return scaleWord ? [scale, scaleWord] : [multiplier * scale, word];
   });
 }
 

@@ -1,14 +1,4 @@
-import { gradeResponse } from './gradeResponse';
-
-function gradeTranscript(language, answer, transcript) {
-  return gradeResponse({
-    expectedAnswers: [answer],
-    otherAnswers: [],
-    transcripts: [transcript],
-    language,
-    isTranslation: true,
-  });
-}
+import { gradeTranscript } from './gradeTranscript.testSupport';
 
 test.each([
   ['de', 'Sie dürfen heute nicht alleine aufstehen', 'Sie dürfen heute alleine aufstehen'],
@@ -17,6 +7,23 @@ test.each([
   ['ru', 'пациент не спит', 'пациент спит'],
   ['sq', "s'kam dhimbje koke sot", 'kam dhimbje koke sot'],
 ])('a dropped negation word is wrong: %s %j, %j', (language, answer, transcript) => {
+  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
+});
+
+test('a negation of another word is wrong', () => {
+  expect(
+    gradeTranscript(
+      'en',
+      'she may sit on the edge of the bed but may not stand',
+      'she may not sit on the edge of the bed but may stand',
+    ),
+  ).toBe('WRONG');
+});
+
+test.each([
+  ['ar', 'هو في غرفة الانتظار وليس في البيت', 'هو في غرفة الانتظار في البيت'],
+  ['he', 'תישאר במיטה ואל תאכל היום', 'תישאר במיטה ותאכל היום'],
+])('a dropped negation after an attached word is wrong: %s %j, %j', (language, answer, transcript) => {
   expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
 });
 
@@ -53,14 +60,43 @@ test.each([
 
 test.each([
   ['fr', 'une ordonnance', 'un ordonnance'],
+  ['de', 'eine Million', 'ein Million'],
   ['sv', 'ett apotek', 'en apotek'],
   ['de', 'eine Tablette um 8', 'ein Tablette um 8'],
 ])('another article that is also the number one is wrong: %s %j, %j', (language, answer, transcript) => {
   expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
 });
 
-test('another article suffix is wrong', () => {
+test('another attached article is wrong', () => {
   expect(gradeTranscript('da', 'apoteket', 'apoteken')).toBe('WRONG');
+});
+
+test.each([
+  ['ar', 'غرفة الانتظار', 'غرفة انتظار'],
+  ['he', 'המחלקה', 'מחלקה'],
+  ['sq', 'mjekja', 'mjeke'],
+  ['sv', 'paketet är här', 'paket är här'],
+])('an omitted attached article is wrong: %s %j, %j', (language, answer, transcript) => {
+  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
+});
+
+test.each([
+  ['ar', 'غرفة انتظار', 'غرفة الانتظار'],
+  ['he', 'חדר מיון', 'חדר המיון'],
+  ['ro', 'stetoscop', 'stetoscopul'],
+])('an added attached article is wrong: %s %j, %j', (language, answer, transcript) => {
+  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
+});
+
+test.each([
+  ['ar', 'اتصل بالطبيب', 'اتصل بطبيب'],
+  ['he', 'היד והרגל', 'היד ורגל'],
+])('an omitted article after an attached word is wrong: %s %j, %j', (language, answer, transcript) => {
+  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
+});
+
+test('a misspelling after an attached article is right', () => {
+  expect(gradeTranscript('he', 'האמבולנס', 'האמבולנץ')).toBe('CORRECT');
 });
 
 test('the article of another accepted form is wrong', () => {

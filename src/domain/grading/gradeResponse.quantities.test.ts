@@ -1,14 +1,4 @@
-import { gradeResponse } from './gradeResponse';
-
-function gradeTranscript(language, answer, transcript) {
-  return gradeResponse({
-    expectedAnswers: [answer],
-    otherAnswers: [],
-    transcripts: [transcript],
-    language,
-    isTranslation: true,
-  });
-}
+import { gradeTranscript } from './gradeTranscript.testSupport';
 
 test.each([
   ['ar', 'سبعة وأربعين', '47'],
@@ -59,6 +49,9 @@ test.each([
   ['fr', 'deux mille trois cent cinq', '2 305'],
   ['zh', '两千三百零五', '2305'],
   ['zh', '两千三', '2300'],
+  ['he', 'חמשת אלפים', '5000'],
+  ['vi', 'hai nghìn không trăm mười', '2010'],
+  ['ru', 'двадцать четыре миллиона', '24000000'],
   ['en', 'two point five million', '2.5 million'],
 ])('a large number equals its digits: %s %j, %j', (language, answer, transcript) => {
   expect(gradeTranscript(language, answer, transcript)).toBe('CORRECT');
@@ -67,6 +60,7 @@ test.each([
 test.each([
   ['en', 'eighteen sixty-five', '1865'],
   ['de', 'eins eins null', '110'],
+  ['ja', '二〇一九', '2019'],
 ])('a number read in groups equals its digits: %s %j, %j', (language, answer, transcript) => {
   expect(gradeTranscript(language, answer, transcript)).toBe('CORRECT');
 });
@@ -74,6 +68,7 @@ test.each([
 test.each([
   ['de', 'null Komma null fünf', '0,05'],
   ['en', 'two and a half', '2.50'],
+  ['en', 'point four', '0.4'],
   ['ru', 'одна целая две десятых', '1,2'],
 ])('a decimal equals its digits: %s %j, %j', (language, answer, transcript) => {
   expect(gradeTranscript(language, answer, transcript)).toBe('CORRECT');
@@ -126,65 +121,12 @@ test.each([
 });
 
 test.each([
-  ['de', 'halb acht', '8:30'],
-  ['da', 'lægen kommer kvart i otte', 'lægen kommer kvart over otte'],
-  ['pl', 'wpół do ósmej', 'wpół do szóstej'],
-  ['es', 'las seis y cuatro', 'las 6:15'],
-])('another time of day is wrong: %s %j, %j', (language, answer, transcript) => {
-  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
+  ['en', '0.02', 'zero point oh two'],
+  ['en', 'ward 407', 'ward four oh seven'],
+])('"oh" inside an English number is zero: %s %j, %j', (language, answer, transcript) => {
+  expect(gradeTranscript(language, answer, transcript)).toBe('CORRECT');
 });
 
-test.each([
-  ['en', 'give 2.5 mg of morphine', 'give 25 mg of morphine'],
-  ['en', 'give .5 mg of morphine', 'give 5 mg of morphine'],
-  ['de', '2,500 Liter Wasser', '2500 Liter Wasser'],
-  ['it', 'sessantotto', 'settantotto'],
-  ['en', 'about 10³ cells', 'about 103 cells'],
-  ['en', 'King George III', 'King George II'],
-  ['zh', '两百五', '205'],
-  ['zh', '请等一个半小时', '请等一个小时'],
-  ['sw', 'vidonge 12', 'vidonge 13'],
-])('another number is wrong: %s %j, %j', (language, answer, transcript) => {
-  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
-});
-
-test.each([
-  ['de', 'das Vierbettzimmer', 'das Einbettzimmer'],
-  ['fi', 'lääkäri tulee viideltä', 'lääkäri tulee kuudelta'],
-  ['en', 'twice every morning', 'once every morning'],
-])('another number inside a word is wrong: %s %j, %j', (language, answer, transcript) => {
-  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
-});
-
-test('another month is wrong', () => {
-  expect(gradeTranscript('es', 'el 5 de junio', 'el 5 de julio')).toBe('WRONG');
-});
-
-test.each([
-  ['en', 'fourteenth', 'fourteen'],
-  ['en', 'fourteenth', '14'],
-])('a cardinal for an ordinal is wrong: %s %j, %j', (language, answer, transcript) => {
-  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
-});
-
-test.each([
-  ['en', '-18 degrees outside', '18 degrees outside'],
-  ['en', 'blood type B-', 'blood type B'],
-  ['en', 'a + b = c', 'a - b = c'],
-])('another sign is wrong: %s %j, %j', (language, answer, transcript) => {
-  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
-});
-
-test.each([
-  ['en', 'inject 5 mg slowly', 'inject 5 ml slowly'],
-  ['en', 'come back to the clinic in 2 days', 'come back to the clinic in 2 weeks'],
-])('another unit is wrong: %s %j, %j', (language, answer, transcript) => {
-  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
-});
-
-test.each([
-  ['en', 'vitamin K', 'vitamin D'],
-  ['en', 'hepatitis B', 'hepatitis'],
-])('another letter label is wrong: %s %j, %j', (language, answer, transcript) => {
-  expect(gradeTranscript(language, answer, transcript)).toBe('WRONG');
+test('the peso is written with the dollar sign', () => {
+  expect(gradeTranscript('es', 'treinta pesos', '$30')).toBe('CORRECT');
 });

@@ -1,14 +1,4 @@
-import { gradeResponse } from './gradeResponse';
-
-function gradeTranscript(language, answer, transcript) {
-  return gradeResponse({
-    expectedAnswers: [answer],
-    otherAnswers: [],
-    transcripts: [transcript],
-    language,
-    isTranslation: true,
-  });
-}
+import { gradeTranscript } from './gradeTranscript.testSupport';
 
 test.each([
   ['de', 'die Spritze', 'DIE SPRITZE'],
@@ -17,6 +7,10 @@ test.each([
   ['el', 'ΓΙΑΤΡΟΣ', 'γιατρός'],
 ])('letter case is ignored: %s %j, %j', (language, answer, transcript) => {
   expect(gradeTranscript(language, answer, transcript)).toBe('CORRECT');
+});
+
+test('a Portuguese spelling from before the reform is right', () => {
+  expect(gradeTranscript('pt', 'enjôo', 'enjoo')).toBe('CORRECT');
 });
 
 test('punctuation is ignored', () => {
@@ -108,6 +102,7 @@ test.each([
 
 test.each([
   ['en', 'kidney', 'uh, kidney'],
+  ['en', 'kidney', 'um, oh, kidney'],
   ['de', 'die Niere', 'die ähm Niere'],
   ['ru', 'почка', 'эм почка'],
   ['ja', '薬', 'えっと薬'],

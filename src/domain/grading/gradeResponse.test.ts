@@ -40,6 +40,13 @@ describe('transcripts', () => {
   });
 });
 
+test('the cached synonyms of a translation do not apply to another kind of list', () => {
+  const request = { ...REQUEST, expectedAnswers: ['gauze, tape'], transcripts: ['gauze'] };
+  gradeResponse(request);
+
+  expect(gradeResponse({ ...request, isTranslation: false })).toBe('WRONG');
+});
+
 describe('the rest of the list', () => {
   test('the answer of any pair with the same prompt is right', () => {
     const request = { ...REQUEST, expectedAnswers: ['bandage', 'association'], transcripts: ['association'] };

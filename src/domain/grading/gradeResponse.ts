@@ -23,19 +23,19 @@ interface GradeRequest extends CardTextOptions {
 export function gradeResponse(request: GradeRequest): GradeResult {
   const lexicon = getLexicon(request.language);
   const forms = request.expectedAnswers.flatMap((answer) => getNormalizedForms(answer, request));
-  const responses = selectTranscripts(request.transcripts).flatMap((transcript, rank) =>
-    listResponses(transcript, lexicon).map((response) => ({ response, rank })),
+  const responsesByRank = selectTranscripts(request.transcripts).map((transcript) =>
+    listResponses(transcript, lexicon),
   );
+  const responses = responsesByRank.flat();
 
-  for (const isMatch of [isExactMatch, isHomophone]) {
-    if (responses.some(({ response }) => forms.some((form) => isMatch(form, response, lexicon)))) return 'CORRECT';
-  }
+  if (responses.some((response) => forms.some((form) => isExactMatch(form, response, lexicon)))) return 'CORRECT';
+  if (responses.some((response) => forms.some((form) => isHomophone(form, response, lexicon)))) return 'CORRECT';
 
   const isOtherAnswer = createOtherAnswerMatcher(request.otherAnswers, request);
-  for (const { response, rank } of responses) {
+  for (const response of responses) {
     const command = findVoiceCommand(response, lexicon);
     // A stopped session cannot be resumed, so "stop" as a lower alternative of "top" must not end it.
-    if (command === 'STOP' && rank > 0) continue;
+    if (command === 'STOP' && !responsesByRank[0]?.includes(response)) continue;
     if (command) return command;
     if (isSimilarMatch(forms, response, lexicon) && !isOtherAnswer(response)) return 'CORRECT';
   }

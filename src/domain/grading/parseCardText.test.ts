@@ -11,6 +11,9 @@ describe('accepted forms', () => {
     ['de', '2,5 mg'],
     ['en', 'mmol/l'],
     ['en', '3/8'],
+    ['de', '20 Tropfen/Minute'],
+    ['en', '16 breaths / minute'],
+    ['en', 'May 12, 1820'],
     ['en', 'TCP/IP'],
     ['en', '3(a + b)'],
     ['en', '?'],
@@ -41,12 +44,9 @@ describe('accepted forms', () => {
     expect(parseTranslation(language, text).acceptedForms).toEqual([text]);
   });
 
-  test.each(['airway, breathing, circulation', 'distance/time'])(
-    'a question-and-answer list keeps %j whole',
-    (text) => {
-      expect(parseCardText(text, { language: 'en', isTranslation: false }).acceptedForms).toEqual([text]);
-    },
-  );
+  test.each(['airway, breathing, circulation', 'distance/time'])('a list in one language keeps %j whole', (text) => {
+    expect(parseCardText(text, { language: 'en', isTranslation: false }).acceptedForms).toEqual([text]);
+  });
 
   test.each([
     ['en', 'bat (animal)', ['bat', 'bat animal']],

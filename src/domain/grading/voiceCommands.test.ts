@@ -1,21 +1,13 @@
 import { LANGUAGE_CODES } from '../languages/languages';
 
-import { gradeResponse } from './gradeResponse';
+import { gradeTranscript } from './gradeTranscript.testSupport';
 import { getCommandPhrase } from './voiceCommands';
 
 describe.each(['SKIP', 'REPEAT', 'PAUSE', 'STOP', 'DONT_KNOW', 'REGRADE'])('%s', (command) => {
   test.each(LANGUAGE_CODES)('the hint in %s is recognized as the command', (language) => {
-    const transcripts = [getCommandPhrase(command, language)];
+    const hint = getCommandPhrase(command, language);
 
-    const result = gradeResponse({
-      expectedAnswers: ['xyz'],
-      otherAnswers: [],
-      transcripts,
-      language,
-      isTranslation: true,
-    });
-
-    expect(result).toBe(command);
+    expect(gradeTranscript(language, 'xyz', hint)).toBe(command);
   });
 });
 

@@ -1,6 +1,5 @@
-import type { LanguageRules, TermList } from '../languages/languageRules';
-import { foldTerms } from '../lexicon/termIndex';
-import { splitTerms } from '../text/termLists';
+import type { LanguageRules } from '../languages/languageRules';
+import { foldTermLists, foldTerms } from '../lexicon/termIndex';
 
 const SEMICOLON_PATTERN = /[;；؛\n]| \| /;
 /** Matches one sentence of two clauses: "It is late; we must go." */
@@ -8,7 +7,8 @@ const SEMICOLON_SENTENCE_PATTERN = /^[A-ZÀ-ÞА-Я][^;]* [^;.!?]*; [^;]* [^;]*\
 /** The Greek question mark is a semicolon. */
 const GREEK_QUESTION_PATTERN = /[ά-ώ](?: (?:\(.*\))?)?;(?: \(.*\))?$/;
 const SEMICOLON_AFTER_GREEK_QUESTION_PATTERN = /(?<=;);/;
-const COMMA_PATTERN = /(?<!\d),|,(?!\d)|[，、،]/;
+/** Excludes a comma between two numbers: "1,5" and "July 4, 1776". */
+const COMMA_PATTERN = /(?<!\d),|,(?! ?\d)|[，、،]/;
 const SENTENCE_PUNCTUATION_PATTERN = /[!?;。！？؟।¿¡]|(?<!\.)\.["”“»]?$/;
 const BRACKETED_TEXT_PATTERN = /[(（[].*?[)）\]]/g;
 const MAX_SYNONYM_WORD_COUNT = 3;
@@ -34,24 +34,27 @@ function isLongPhrase(part: string, { isUnspaced }: LanguageRules): boolean {
   return isUnspaced ? part.length > MAX_UNSPACED_SYNONYM_LENGTH : part.split(' ').length > MAX_SYNONYM_WORD_COUNT;
 }
 
+function hasClause(foldedParts: string[], rules: LanguageRules): boolean {
+  const wordSeparator = rules.isUnspaced ? '' : ' ';
+  return foldTermLists([rules.clauseOpeners], rules).some((opener) =>
+    foldedParts.some((part) => part !== opener && part.replace("'", ' ').startsWith(opener + wordSeparator)),
+  );
+}
+
 /** Recognizes a sentence that has no final punctuation from the `parts` between its commas. */
 function arePartsOfSentence(parts: string[], rules: LanguageRules): boolean {
-  const listTerms = (termList: TermList | undefined) => foldTerms(splitTerms(termList), rules);
   const foldedParts = foldTerms(parts, rules);
   const [firstPart = '', ...otherParts] = foldedParts;
-  const courtesyWords = listTerms(rules.courtesyWords);
-  const openers = listTerms(rules.clauseOpeners).map((opener) => (rules.isUnspaced ? opener : `${opener} `));
-  const isClause = (part: string) =>
-    openers.some((opener) => part !== opener && part.replace("'", ' ').startsWith(opener));
+  const courtesyWords = foldTermLists([rules.courtesyWords], rules);
   const isDictionaryEntry = startsInLowercase(parts[0] ?? '') || firstPart.startsWith('to ');
   const haveSameFirstWord = new Set(foldedParts.map((part) => part.split(' ')[0])).size === 1;
 
   if (isDictionaryEntry && haveSameFirstWord) return false;
   if (foldedParts.every((part) => courtesyWords.includes(part))) return false;
-  if (foldedParts.some(isClause) || otherParts.some((part) => courtesyWords.includes(part))) return true;
+  if (hasClause(foldedParts, rules) || otherParts.some((part) => courtesyWords.includes(part))) return true;
   if (isDictionaryEntry) return parts.every((part) => isLongPhrase(part, rules));
   return (
-    [...courtesyWords, ...listTerms(rules.replyWords)].includes(firstPart) ||
+    foldTermLists([rules.courtesyWords, rules.replyWords], rules).includes(firstPart) ||
     parts.some((part) => isLongPhrase(part, rules)) ||
     (parts.some(startsInLowercase) && parts.some((part) => part.includes(' ')))
   );

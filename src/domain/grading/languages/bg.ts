@@ -28,8 +28,10 @@ export const BULGARIAN_RULES: LanguageRules = {
   pronunciationRules: CYRILLIC_DEVOICING_RULES,
   negations: 'не, ни, нито, без',
   negationPrefixes: 'не, ни, ням, без, противо',
-  opposites: 'в/из, при/от, за/от, над/под, пред/след, вътр/външ, горн/долн, ляв/дясн/десн/десен',
+  opposites: 'в/из, при/от, за/от, над/под, пред/след, вътр/външ, горн/долн, ляв/дясн/десн/десен, положит/отрицат',
   articleSuffixes: 'ът, ят, а, я, та, то, те',
+  timeUnitStems: 'секунд, минут, час, ден, днев, седми, месе, годи',
+  multiples: 'веднъж, кратн',
   units: {
     g: 'грам',
     l: 'литър, литр',

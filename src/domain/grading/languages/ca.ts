@@ -32,6 +32,8 @@ export const CATALAN_RULES: LanguageRules = {
   opposites: 'sobre/sota/sub, abans/després, esquerr/dret',
   articles: 'el, la, els, les, l, un, una, uns, unes, al, als, del, dels, pel, pels',
   hasGenderedArticles: true,
+  timeUnitStems: 'segon, minut, hor, dia, setman, mes, mensu, any, anual',
+  multiples: 'doble, triple, dotzena, quinzena, centena',
   units: {
     g: 'gram',
     kg: 'quilo',

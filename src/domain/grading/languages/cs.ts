@@ -31,7 +31,8 @@ export const CZECH_RULES: LanguageRules = {
   },
   negations: 'ne, nikdy, nic, nikdo, nikde, žádný, žádná, žádné, ani, bez',
   negationPrefixes: 'ne, bez, proti',
-  opposites: 'v/vy/vý, při/od, pří/od, za/ot/vy, ná/vý, nad/pod, před/po, vnitř/vněj, horn/doln, lev/prav',
+  opposites:
+    'v/vy/vý, při/od, pří/od, za/ot/vy, ná/vý, nad/pod, před/po, vnitř/vněj, horn/doln, lev/prav, kladn/záporn',
   cardinals: { 1: 'jednu, jednoho, jedné', 2: 'dvou', 3: 'tří', 1000000: 'milion, miliony, milionů' },
   ordinals: {
     1: 'prvn',
@@ -57,6 +58,8 @@ export const CZECH_RULES: LanguageRules = {
     30: 'třicát',
   },
   ordinalEndings: 'ý, á, é, í, ého, ího',
+  timeUnitStems: 'sekund, minut, hodin, den, týd, měsí, rok, roč',
+  multiples: 'násob',
   units: {
     g: 'gram',
     kg: 'kilo',

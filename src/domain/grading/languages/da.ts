@@ -33,6 +33,8 @@ export const DANISH_RULES: LanguageRules = {
   hasGenderedArticles: true,
   articleSuffixes: 'en, et, n, t, ne, ene',
   cardinals: { 1.5: 'halvanden, halvandet', 100: 'hundred' },
+  timeUnitStems: 'sekund, minut, time, dag, døgn, uge, måned, år',
+  multiples: 'dobbel',
   units: {
     g: 'gram',
     kg: 'kilo',

@@ -69,16 +69,17 @@ export const GERMAN_RULES: LanguageRules = {
     finalG: [/(?<![ni])g$/, 'k'],
   },
   negations:
-    'nicht, nichts, nie, niemals, niemand, niemanden, niemandem, nirgends, nirgendwo, nein, kein, keine, keinen, keinem, keiner, keines, keins, ohne, weder, kaum',
-  negationPrefixes: 'miss, ent',
+    'nicht, nichts, nie, niemals, niemand, niemanden, niemandem, nein, kein, keine, keinen, keinem, keiner, keines, keins, ohne, weder, kaum',
+  negationPrefixes: 'miss, ent, kein, nirgend',
   negationAffixes: 'un, nicht, los, frei',
   opposites:
-    'über/unter, ober/unter, ein/aus, auf/ab/zu, an/aus/ab, vor/nach/rück, vorder/hinter, innen/aussen, link/recht, hoch/tief, nord/süd, ost/west, stündlich/täglich/wöchentlich/monatlich, ektomie/otomie/ostomie',
+    'über/unter, ober/unter, ein/aus, auf/ab/zu, an/aus/ab, vor/nach/rück, vorder/hinter, innen/aussen, link/recht, hoch/tief, nord/süd, ost/west, ektomie/otomie/ostomie',
   articles:
-    'der, die, das, den, dem, des, ein, eine, einen, einem, einer, eines, im, ins, am, ans, zum, zur, vom, beim',
+    'der, die, das, den, dem, des, ein, eine, einen, einem, einer, eines, im, ins, am, ans, zum, zur, vom, beim, aufs, fürs, ums, durchs',
   hasGenderedArticles: true,
   cardinals: { 1.5: 'anderthalb' },
   multiples: 'doppel, dutzend',
+  timeUnitStems: 'sekund, minut, stund, stünd, tag, täg, woch, wöch, monat, jahr, jähr',
   units: {
     'm 2': 'Quadratmeter',
     g: 'Gramm',

@@ -30,7 +30,8 @@ export const ENGLISH_RULES: LanguageRules = {
     REGRADE: 'I was right, I was correct, that was right, that was correct, I said that',
   },
   courtesyWords: 'please, thanks, thank you',
-  fillers: 'um, er, erm, ah, eh, oh, uhh',
+  fillers: 'um, er, erm, ah, eh, uhh',
+  openingFillers: 'oh',
   clauseOpeners: 'i, you, he, she, it, we, they, how, what, where, when, who, why, but, because, if, and',
   replyWords: 'yes, no',
   placeholders: {
@@ -54,6 +55,10 @@ export const ENGLISH_RULES: LanguageRules = {
   expansionRules: {
     squaredSymbol: [/(?<=\b[a-z]{1,2}) squared\b/g, '2'],
     squaredNumber: [/ squared\b/g, '^2'],
+    ohAsZero: [
+      /(?<=\b(?:point|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\d+)(?: oh)* )oh\b/g,
+      'zero',
+    ],
     forExample: [/\be\. ?g\b\.?/g, 'for example'],
     infinitiveMarker: [
       /^\s*to (?!(?:the|an?|my|your|his|her|our|their|me|you|him|us|them|hundred|thousand|million)\b)(?=[a-z])/,
@@ -83,13 +88,14 @@ export const ENGLISH_RULES: LanguageRules = {
   },
   negations: 'no, not, never, none, nothing, nobody, nowhere, neither, nor, without, hardly',
   negationPrefixes: 'un, mis, ab, mal, counter',
-  negationAffixes: 'less',
+  negationAffixes: 'less, free',
   opposites:
-    'over/under, up/down, in/out, on/off, in/de, en/de, left/right, before/after, above/below, high/low, upper/lower, north/south, east/west, hourly/daily/weekly/monthly, ectomy/otomy/ostomy',
+    'over/under, up/down, in/out, on/off, in/de, en/de, left/right, before/after, above/below, high/low, upper/lower, north/south, east/west, ectomy/otomy/ostomy',
   articles: 'the, a, an',
   hasDecimalPoint: true,
-  cardinals: { 0: 'nought', 100: 'a hundred', 1000: 'a thousand', 1000000: 'a million' },
+  cardinals: { 0: 'nought', 100: 'a hundred', 1000: 'a thousand', 1000000: 'a million', 1e12: 'trillion' },
   multiples: 'once, twice, thrice, double, triple, dozen',
+  timeUnitStems: 'second, minute, hour, day, daily, week, month, year, annual',
   units: {
     'm 2': 'square meter',
     g: 'gram',
@@ -136,7 +142,7 @@ export const ENGLISH_RULES: LanguageRules = {
   clockTimes: {
     "{h} o'clock": 0,
     '{h} {m}': 0,
-    '{h} oh {m}': 0,
+    '{h} zero {m}': 0,
     'half past {h}': 30,
     'quarter past {h}': 15,
     'quarter after {h}': 15,

@@ -17,10 +17,13 @@ export const FINNISH_RULES: LanguageRules = {
   replyWords: 'kyllä, joo, ei',
   wordVariants: { mä: 'minä', sä: 'sinä', klo: 'kello' },
   expansionRules: { dottedTime: DOTTED_TIME_RULE },
-  negations: 'ei, en, et, emme, ette, eivät, älä, älkää, eikä, enkä, eikö, etkö, ettei, ilman, koskaan',
+  negations:
+    'ei, en, et, emme, ette, eivät, älä, älkää, eikä, enkä, eikö, etkö, ettei, ilman, koskaan, ellei, ellet, ellen, jollei, etten, ettet, eihän, äläkä, älkääkä',
   negationPrefixes: 'epä',
   negationAffixes: 'ton, tön, ttom, ttöm, matta, mättä',
   opposites: 'yli/ali, ylä/ala, sisä/ulko/ulos, etu/taka, ennen/jälkeen, vase/oike',
+  timeUnitStems: 'sekun, minuut, tunt, tunn, päiv, vuorokau, viik, kuukau, vuo',
+  multiples: 'kerran, kahdesti, kolmesti',
   units: {
     g: 'gramma',
     kg: 'kilo',

@@ -61,6 +61,7 @@ export const FILIPINO_RULES: LanguageRules = {
     1000000: 'milyon',
   },
   ordinals: { 1: 'una, unang', 2: 'ikalawa, pangalawa', 3: 'ikatlo, pangatlo' },
+  timeUnitStems: 'segundo, minuto, oras, araw, linggo, buwan, taon',
   units: {
     g: 'gramo',
     kg: 'kilo',

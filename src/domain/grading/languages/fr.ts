@@ -1,6 +1,6 @@
 import type { LanguageRules, ReplacementRules } from './languageRules';
 
-/** Capitals and digits stand for sounds, so that later rules leave them alone. */
+/** Capitals stand for sounds, so that later rules leave them alone. */
 const PRONUNCIATION_RULES: ReplacementRules = {
   // Words whose last consonant is pronounced, and words whose "e" is not mute.
   sept: [/^sept$/, 'sèT'],
@@ -81,7 +81,8 @@ export const FRENCH_RULES: LanguageRules = {
   hasGenderedArticles: true,
   cardinals: { 80: 'quatre-vingt' },
   ordinals: { 2: 'second' },
-  multiples: 'double, triple',
+  multiples: 'double, triple, dizaine, douzaine, quinzaine, vingtaine, trentaine, centaine, millier',
+  timeUnitStems: 'seconde, minute, heure, jour, quotidien, semaine, hebdo, mois, mensu, an',
   units: {
     g: 'gramme',
     kg: 'kilo',

@@ -25,7 +25,7 @@ export const HINDI_RULES: LanguageRules = {
   expansionRules: { ninetiesEnding: [/ानवे/g, 'ानबे'] },
   negations: 'नहीं, नही, न, ना, मत, बिना, बगैर',
   negationPrefixes: 'अ, अन, ना, बे, गैर, निर, नि, दुर',
-  opposites: 'ऊपर/नीचे, पहले/बाद, अंदर/बाहर, उच्च/निम्न, बाएं/दाएं, बायां/दायां, बाईं/दाईं',
+  opposites: 'ऊपर/नीचे, पहले/बाद, अंदर/बाहर, उच्च/निम्न, बाएं/दाएं, बायां/दायां, बाईं/दाईं, सकारा/नकारा, पॉज़िटिव/नेगेटिव/निगेटिव',
   hasDecimalPoint: true,
   cardinals: {
     0: 'ज़ीरो',
@@ -39,6 +39,7 @@ export const HINDI_RULES: LanguageRules = {
     95: 'पचानबे',
   },
   multiples: 'साढ़े, सवा, पौने, पौन',
+  timeUnitStems: 'सेकंड, मिनट, घंट, दिन, रोज़, सप्ताह, हफ़्त, महीन, साल, वर्ष',
   units: {
     g: 'ग्राम',
     kg: 'किलो',

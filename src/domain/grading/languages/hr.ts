@@ -21,6 +21,8 @@ export const CROATIAN_RULES: LanguageRules = {
   opposites:
     'u/iz/is, do/od, za/ot, nad/pod, prije/poslije/nakon, pre/posle, unutar/vanj, unutra/spolja, gornj/donj, lijev/lev/desn',
   cardinals: { 1: 'jednu, jednog', 200: 'dvjesta, dvesta', 1000: 'hiljade', 1000000: 'miliona' },
+  timeUnitStems: 'sekund, minut, sat, dan, dnev, tjed, sedmi, nedelj, mjese, mese, godi',
+  multiples: 'dvaput, triput, struk',
   units: {
     g: 'gram',
     kg: 'kila',

@@ -22,6 +22,7 @@ export const HUNGARIAN_RULES: LanguageRules = {
   opposites: 'be/ki, fel/le, túl/alul, felső/alsó, előtt/után, bal/jobb',
   articles: 'a, az, egy',
   cardinals: { 1.5: 'másfél', 2: 'két', 12: 'tizenkét', 22: 'huszonkét' },
+  timeUnitStems: 'másodperc, perc, ór, nap, hét, het, hónap, hav, év',
   units: {
     g: 'gramm',
     kg: 'kiló',

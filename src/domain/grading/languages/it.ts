@@ -40,9 +40,10 @@ export const ITALIAN_RULES: LanguageRules = {
   negationPrefixes: 's, mal, contro',
   opposites: 'sopra/sovra/sotto, prima/dopo, sinistr/destr, ectomia/otomia/ostomia',
   articles:
-    'il, lo, la, i, gli, le, l, un, uno, una, del, dello, della, dei, degli, delle, al, allo, alla, ai, agli, alle, dal, dallo, dalla, nel, nello, nella, nei, nelle, sul, sullo, sulla',
+    'il, lo, la, i, gli, le, l, un, uno, una, del, dello, della, dei, degli, delle, al, allo, alla, ai, agli, alle, dal, dallo, dalla, nel, nello, nella, nei, nelle, sul, sullo, sulla, dai, dagli, dalle, negli, sui, sugli, sulle, dell, all, dall, nell, sull, col, coi',
   hasGenderedArticles: true,
-  multiples: 'doppi, tripl',
+  multiples: 'doppi, tripl, decin, dozzin, centinai, migliai',
+  timeUnitStems: 'second, minut, ora, ore, giorn, settiman, mes, mensil, ann',
   units: {
     g: 'grammo, grammi',
     kg: 'chilo, chili',

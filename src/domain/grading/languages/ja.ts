@@ -18,19 +18,22 @@ export const JAPANESE_RULES: LanguageRules = {
   replyWords: 'はい, いいえ',
   isUnspaced: true,
   convertScript: convertToHiragana,
+  spellingRules: { circleZero: [/〇/g, '零'] },
   expansionRules: {
     // Matches the optional length mark at the end of a long loanword: コンピューター and コンピュータ.
     finalLengthMark: [/(?<=[ぁ-ゖー]{3}[たださざらなばぱゃぃり])ー$/g, ''],
   },
-  negationAffixes: 'ない, なく, なかっ, なけれ, ません, ず, るな, いいえ, 不, 無, 非, 未',
+  negationAffixes:
+    'ない, なく, なかっ, なけれ, ません, ず, うな, くな, ぐな, すな, つな, ぬな, ぶな, むな, るな, いいえ, 不, 無, 非, 未',
   opposites: [
-    '高/低, 上/下, 内/外, 前/後, 入/出/退, 左/右, 増/減, 開/閉, 大/小, 東/西, 南/北',
+    '高/低, 上/下, 内/外, 前/後, 入/出/退, 左/右, 増/減, 開/閉, 大/小, 東/西, 南/北, 陽/陰',
     'いち/に/さん/よん/ご/ろく/なな/しち/はち/きゅう/じゅう/ひゃく/せん/まん',
     'ひと/ふた/ふつ/みっ/よっ/いつ/むっ/むい/なな/なの/やっ/よう/ここの/とお',
   ].join(', '),
   hasDecimalPoint: true,
   cardinals: { 0: '零, ゼロ' },
   multiples: '半',
+  timeUnitStems: '秒, 分, 時, 日, 週, 月, 年',
   units: {
     g: 'グラム',
     kg: 'キロ',

@@ -15,10 +15,11 @@ export const KOREAN_RULES: LanguageRules = {
   clauseOpeners: '저는, 나는, 제가, 하지만, 그리고',
   replyWords: '네, 예, 아니요',
   negationAffixes: '안, 않, 못, 없, 아니, 아닙, 아닌, 마세요, 마십시오, 지마, 말고, 모르, 몰라, 불, 비, 무, 미, 부',
-  opposites: '고/저, 상/하, 내/외, 전/후, 입/출/퇴, 왼/오른, 좌/우',
+  opposites: '고/저, 상/하, 내/외, 전/후, 입/출/퇴, 왼/오른, 좌/우, 양성/음성',
   hasDecimalPoint: true,
   cardinals: { 0: '제로', 1: '첫' },
   multiples: '반',
+  timeUnitStems: '초, 분, 시간, 일, 하루, 주, 월, 달, 년',
   units: {
     g: '그램',
     kg: '킬로',

@@ -19,6 +19,8 @@ export interface LanguageRules {
   courtesyWords?: TermList;
   /** Hesitation sounds. An ordinary word does not belong here, because it would be ignored in every response. */
   fillers?: TermList;
+  /** Hesitation sounds that are ignored only at the start, because they have a meaning elsewhere: "point oh five". */
+  openingFillers?: TermList;
 
   /** Pronouns, question words and conjunctions. Next to a comma, they show that the text is a sentence. */
   clauseOpeners?: TermList;
@@ -48,6 +50,8 @@ export interface LanguageRules {
   /** Applied in order to each word, so that only words that sound the same get the same result. */
   pronunciationRules?: ReplacementRules;
 
+  /** Conjunctions and prepositions that are attached to the start of a negation or an article. */
+  proclitics?: TermList;
   negations?: TermList;
   /** Negations that begin a word. The Greek and Latin ones apply to every language. */
   negationPrefixes?: TermList;
@@ -58,6 +62,8 @@ export interface LanguageRules {
   /** Includes the articles that are fused with a preposition. */
   articles?: TermList;
   hasGenderedArticles?: boolean;
+  /** Definite articles that are attached to the start of the noun. */
+  articlePrefixes?: TermList;
   /** Definite articles that are attached to the end of the noun. */
   articleSuffixes?: TermList;
 
@@ -70,8 +76,10 @@ export interface LanguageRules {
   ordinalEndings?: TermList;
   /** Words inside a number, besides the words for "&". */
   numberConnectors?: TermList;
-  /** Words and endings that state a count without a number word: "twice", or the dual. Matched anywhere in a word. */
+  /** Words and endings that state a count without a number word: "twice", "dozen", the dual. Matched anywhere. */
   multiples?: TermList;
+  /** The stems of "second" to "year", and of adverbs such as "daily". Matched anywhere in a word. */
+  timeUnitStems?: TermList;
   /** The names of each unit symbol; "c" is Celsius. Each also takes `unitEndings`, and g, l and m a metric prefix. */
   units?: Record<string, TermList>;
   unitEndings?: TermList;

@@ -37,7 +37,7 @@ export const MALAYALAM_RULES: LanguageRules = {
   negations: 'വേണ്ട, വയ്യ',
   negationPrefixes: 'അ, നിർ, ദുർ',
   negationAffixes: 'ല്ല, രുത്, ാതെ, ാത്ത, േണ്ട',
-  opposites: 'മുമ്പ്/ശേഷം, മുകളി/താഴെ, അകത്ത/പുറത്ത, ഇടത/വലത',
+  opposites: 'മുമ്പ്/ശേഷം, മുകളി/താഴെ, അകത്ത/പുറത്ത, ഇടത/വലത, പോസിറ്റീവ/നെഗറ്റീവ',
   hasDecimalPoint: true,
   cardinals: {
     0: 'പൂജ്യം',
@@ -86,6 +86,7 @@ export const MALAYALAM_RULES: LanguageRules = {
   ordinals: { 1: 'ഒന്ന', 2: 'രണ്ട', 3: 'മൂന്ന', 4: 'നാല', 5: 'അഞ്ച', 6: 'ആറ', 7: 'ഏഴ', 8: 'എട്ട', 9: 'ഒമ്പത', 10: 'പത്ത' },
   ordinalEndings: 'ാം, ാമത്തെ, ാമത്',
   multiples: 'ക്കാൽ',
+  timeUnitStems: 'സെക്കൻഡ, മിനിറ്റ, മണിക്കൂ, ദിവസ, ആഴ്ച, മാസ, വർഷ',
   units: {
     g: 'ഗ്രാം',
     kg: 'കിലോ',

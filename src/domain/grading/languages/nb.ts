@@ -37,6 +37,8 @@ export const NORWEGIAN_RULES: LanguageRules = {
   hasGenderedArticles: true,
   articleSuffixes: 'en, et, a, n, t, ne, ene',
   cardinals: { 1: 'et', 1.5: 'halvannen, halvannet', 7: 'syv', 20: 'tyve', 30: 'tredve' },
+  timeUnitStems: 'sekund, minutt, time, dag, døgn, uke, uka, måned, år',
+  multiples: 'dobbel',
   units: {
     g: 'gram',
     kg: 'kilo',

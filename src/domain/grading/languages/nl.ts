@@ -17,6 +17,7 @@ export const DUTCH_RULES: LanguageRules = {
   placeholders: { iem: 'iemand', iemd: 'iemand' },
   expansionRules: {
     periodInClockTime: [/(?<=\d)\.(?=\d\d uur)/g, ':'],
+    leadingMinusSign: [/^min /, 'minus '],
     contractedHet: [/(?<!\w)'t\b/g, 'het'],
     contractedEen: [/(?<!\w)'n\b/g, 'een'],
     contractedPossessive: [/\b([mz])'n\b/g, '$1ijn'],
@@ -39,6 +40,7 @@ export const DUTCH_RULES: LanguageRules = {
   hasGenderedArticles: true,
   cardinals: { 1.5: 'anderhalf, anderhalve' },
   multiples: 'dubbel',
+  timeUnitStems: 'second, minu, uur, uren, dag, week, weke, maand, jaar',
   units: {
     g: 'gram',
     kg: 'kilo',

@@ -28,8 +28,10 @@ export const POLISH_RULES: LanguageRules = {
   },
   negations: 'nie, nigdy, nic, niczego, nikt, nikogo, nigdzie, żaden, żadna, żadne, ani, bez',
   negationPrefixes: 'nie, bez, przeciw',
-  opposites: 'w/wy, przy/od/wy, za/od/ot, nad/pod/niedo, przed/po, wewn/zewn, górn/doln, lew/praw',
+  opposites: 'w/wy, przy/od/wy, za/od/ot, nad/pod/niedo, przed/po, wewn/zewn, górn/doln, lew/praw, dodatn/ujemn',
   cardinals: { 1.5: 'półtora, półtorej' },
+  timeUnitStems: 'sekund, minut, godzin, dzie, dni, dob, tydzie, tygod, miesi, rok, rocz',
+  multiples: 'krotn',
   units: {
     g: 'gram',
     kg: 'kilo',

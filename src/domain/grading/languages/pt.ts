@@ -16,6 +16,14 @@ export const PORTUGUESE_RULES: LanguageRules = {
   replyWords: 'sim, não',
   placeholders: { alg: 'alguém' },
   genderEndings: 'o/a, e/a, os/as, /a, /s',
+  // The spelling reform of 1990 dropped these marks.
+  spellingRules: {
+    acuteInEi: [/é(?=i[acdo])/g, 'e'],
+    acuteInOi: [/ó(?=i[acdo])/g, 'o'],
+    circumflexInEem: [/ê(?=em)/g, 'e'],
+    circumflexInOo: [/ô(?=o)/g, 'o'],
+    diaeresis: [/ü/g, 'u'],
+  },
   expansionRules: {
     realAmount: [/r\$ ?(\d+(?:[.,]\d+)*)/g, '$1 reais'],
     ordinalSuffix: [/(?<=\d)\.?[oa]\b/g, 'º'],
@@ -33,10 +41,12 @@ export const PORTUGUESE_RULES: LanguageRules = {
   negations: 'não, nunca, jamais, nada, ninguém, nenhum, nenhuma, nem, sem, tampouco',
   negationPrefixes: 'mal, contra',
   opposites: 'sobre/sub/sob, antes/depois, pré/pós, esquerd/direit, ectomia/otomia/ostomia',
-  articles: 'o, a, os, as, um, uma, uns, umas, do, da, dos, das, no, na, nos, nas, ao, à, aos, às, pelo, pela',
+  articles:
+    'o, a, os, as, um, uma, uns, umas, do, da, dos, das, no, na, nos, nas, ao, à, aos, às, pelo, pela, pelos, pelas, num, numa, nuns, numas, dum, duma',
   hasGenderedArticles: true,
   cardinals: { 14: 'quatorze, catorze', 100: 'cento' },
-  multiples: 'dobro, dupl, tripl',
+  multiples: 'dobro, dupl, tripl, dezena, dúzia, quinzena, centena',
+  timeUnitStems: 'segundo, minuto, hora, dia, diári, seman, mês, mensal, ano, anual',
   units: {
     g: 'grama',
     kg: 'quilo',

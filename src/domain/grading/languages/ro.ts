@@ -28,7 +28,7 @@ export const ROMANIAN_RULES: LanguageRules = {
   negations: 'nu, n, niciodată, nimic, nimeni, niciun, nicio, nici, nicăieri, fără',
   negationPrefixes: 'ne, contra',
   opposites: 'supra/sub, înainte/după, stâng/drept/dreapt, în/des',
-  articles: 'un, o, niște, unui, unei, cel, cea, cei, cele, al, ai, ale',
+  articles: 'un, o, niște, unui, unei, cel, cea, cei, cele, al, ai, ale, unor',
   hasGenderedArticles: true,
   articleSuffixes: 'ul, l, le, a, ua, i, lui, ului, lor',
   cardinals: { 1: 'un, o', 11: 'unșpe', 12: 'doișpe', 14: 'paisprezece', 16: 'șaisprezece', 60: 'șaizeci' },
@@ -44,6 +44,8 @@ export const ROMANIAN_RULES: LanguageRules = {
     9: 'nouălea, noua',
     10: 'zecelea, zecea',
   },
+  timeUnitStems: 'secund, minut, oră, ore, zi, săptămân, lun, an',
+  multiples: 'dubl, tripl',
   units: {
     g: 'gram, grame',
     l: 'litru, litri',

@@ -14,6 +14,8 @@ export const SHARED_OPPOSITES: TermList = [
   'эндо/экзо, ендо/екзо, sub/super/supra/infra, infer/super, anter/poster, pre/post, pré/post, prä/post, пре/пост',
   'in/ex/eks, im/ex/eks, им/экс/екс, ин/экс/екс, ab/ad, аб/ад, aff/eff, afer/efer, homo/hetero, гомо/гетеро',
   'mono/di/poly/poli, uni/bi/tri/multi, sys/dia, sis/dia, сис/диа, min/max/maks, мин/макс, benig/malig, olig/poly/poli',
+  'posit/negat, posit/négat, pozit/negat, pozyt/negat, позит/негат',
+  'pico/piko/nano/micro/mikro/milli/centi/zenti/senti/deci/dezi/desi/deca/deka/hecto/hekto/kilo',
 ].join(', ');
 
 export const METRIC_PREFIXES: Record<string, TermList> = {
@@ -40,6 +42,10 @@ export const SYMBOL_ABBREVIATIONS: Record<string, TermList> = {
   min: 'мин',
   s: 'sec, sek, сек',
 };
+
+/** Matches a whole word that is the symbol of a unit. */
+export const UNIT_SYMBOL_PATTERN =
+  /^(?:[khdcmµμn]?[glm]|mcg|[mµμn]?mol|meq|k?cal|hr?|min|m?s|sec|i[eu]|(?:[ксм]|мк)?[глм]|ммоль|мин)[²³]?$/i;
 
 export const STRESS_MARK_PATTERN = /[\u0300\u0301]/g;
 

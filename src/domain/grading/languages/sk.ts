@@ -23,7 +23,8 @@ export const SLOVAK_RULES: LanguageRules = {
   },
   negations: 'nie, nikdy, nič, nikto, nikde, žiadny, žiadna, žiadne, ani, bez',
   negationPrefixes: 'ne, bez, proti',
-  opposites: 'v/vy/vý, pri/od, prí/od, za/ot/vy, ná/vý, nad/pod, pred/po, vnútor/vonkaj, horn/doln, ľav/prav',
+  opposites:
+    'v/vy/vý, pri/od, prí/od, za/ot/vy, ná/vý, nad/pod, pred/po, vnútor/vonkaj, horn/doln, ľav/prav, kladn/záporn',
   cardinals: { 1: 'jednu, jedného, jednej', 2: 'dvaja, dvoch', 3: 'traja, troch', 1000: 'tisíce' },
   ordinals: {
     1: 'prv',
@@ -49,6 +50,8 @@ export const SLOVAK_RULES: LanguageRules = {
     30: 'tridsiat',
   },
   ordinalEndings: 'ý, y, á, a, é, e, í, ia, ie, ej, ého, eho',
+  timeUnitStems: 'sekund, minút, hodin, deň, den, týžd, mesia, rok, roč',
+  multiples: 'násob',
   units: {
     g: 'gram',
     kg: 'kilo',

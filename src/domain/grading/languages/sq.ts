@@ -23,6 +23,7 @@ export const ALBANIAN_RULES: LanguageRules = {
   hasGenderedArticles: true,
   articleSuffixes: 'i, u, a, ja, t, të, it, in, un, n, ën',
   ordinals: { 1: 'parë', 2: 'dytë', 3: 'tretë', 4: 'katërt', 5: 'pestë' },
+  timeUnitStems: 'sekond, minut, orë, dit, jav, muaj, vit',
   units: {
     g: 'gram, gramë',
     kg: 'kile',

@@ -41,6 +41,8 @@ export const SWEDISH_RULES: LanguageRules = {
   hasGenderedArticles: true,
   articleSuffixes: 'en, et, n, t, na',
   cardinals: { 1.5: 'halvannan' },
+  timeUnitStems: 'sekund, minut, timm, dag, dygn, veck, månad, år',
+  multiples: 'dubb',
   units: {
     g: 'gram',
     kg: 'kilo',

@@ -30,6 +30,7 @@ export const THAI_RULES: LanguageRules = {
   opposites: 'บน/ล่าง, ใน/นอก, เข้า/ออก, ก่อน/หลัง, สูง/ต่ำ, ซ้าย/ขวา, เปิด/ปิด, ใกล้/ไกล',
   hasDecimalPoint: true,
   cardinals: { 1: 'เอ็ด' },
+  timeUnitStems: 'วินาที, นาที, ชั่วโมง, วัน, สัปดาห์, อาทิตย์, เดือน, ปี',
   units: {
     g: 'กรัม',
     l: 'ลิตร',

@@ -28,6 +28,7 @@ export const TURKISH_RULES: LanguageRules = {
   negationPrefixes: 'gayri, na',
   negationAffixes: 'değil, yok, ma, me, maz, mez, mıyor, miyor, muyor, müyor, sız, siz, suz, süz',
   opposites: 'üst/alt, iç/dış, ön/arka, önce/sonra, sol/sağ',
+  timeUnitStems: 'saniye, dakika, saat, gün, hafta, ay, yıl, sene',
   units: {
     g: 'gram',
     kg: 'kilo',

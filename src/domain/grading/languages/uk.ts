@@ -54,6 +54,8 @@ export const UKRAINIAN_RULES: LanguageRules = {
     30: 'тридцят',
   },
   ordinalEndings: 'ий, ій, а, я, е, є, у, ю, ого, ої, их',
+  timeUnitStems: 'секунд, хвилин, годин, ден, дн, доб, тиж, міся, рік, рок',
+  multiples: 'двічі, тричі',
   units: {
     g: 'грам',
     l: 'літр',

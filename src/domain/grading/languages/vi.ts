@@ -25,6 +25,8 @@ export const VIETNAMESE_RULES: LanguageRules = {
   clauseOpeners: 'tôi, bạn, anh, chị, em, không, nhưng, vì, nếu, và, còn',
   replyWords: 'vâng, dạ, không',
   convertScript: moveToneMarks,
+  // 2,024 is read as "two thousand, zero hundred, twenty-four".
+  expansionRules: { zeroHundreds: [/(?<=nghìn|ngàn|triệu) không trăm/g, ''] },
   pronunciationRules: {
     finalY: [/(?<=^[hklmst])y$/, 'i'],
     finalYWithAcute: [/(?<=^[hklmst])ý$/, 'í'],
@@ -39,6 +41,7 @@ export const VIETNAMESE_RULES: LanguageRules = {
   cardinals: { 4: 'tư', 24: 'hai mươi bốn', 1000: 'ngàn', 1000000000: 'tỉ' },
   numberConnectors: 'linh, lẻ',
   multiples: 'rưỡi',
+  timeUnitStems: 'giây, phút, giờ, ngày, tuần, tháng, năm',
   units: {
     g: 'gam, gram',
     kg: 'ký, cân',

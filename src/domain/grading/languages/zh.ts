@@ -36,6 +36,7 @@ export const CHINESE_RULES: LanguageRules = {
   replyWords: '是的, 对, 不',
   isUnspaced: true,
   convertScript: convertToSimplified,
+  spellingRules: { circleZero: [/〇/g, '零'] },
   expansionRules: {
     fraction: [/([二三四五六七八九十]{1,3})分之([一二三四五六七八九十]{1,3})/g, '$2/$1'],
     ...OMITTED_SCALE_RULES,
@@ -46,6 +47,7 @@ export const CHINESE_RULES: LanguageRules = {
   cardinals: { 1: '幺' },
   numberConnectors: '零',
   multiples: '半, 双',
+  timeUnitStems: '秒, 分钟, 小时, 天, 日, 周, 星期, 月, 年',
   units: {
     g: '克',
     kg: '公斤',

@@ -3,7 +3,7 @@ import type { LanguageCode } from '../../languages/languages';
 /** Rows of the form "value key key ...". */
 type TableRows = string[];
 type TableIndex = Map<string, string[]>;
-type TableEntry = [key: string, value: string];
+export type TableEntry = [key: string, value: string];
 
 interface NumberWordTable {
   cardinals: TableRows;
@@ -14,6 +14,7 @@ function indexRows(rows: TableRows): TableIndex {
   const valuesByKey: TableIndex = new Map();
   for (const row of rows) {
     const keys = row.split(' ');
+    // The keys of a row share one array, which keeps the index of a large table small.
     const values = keys.splice(0, 1);
     for (const key of keys) valuesByKey.set(key, valuesByKey.get(key)?.concat(values) ?? values);
   }

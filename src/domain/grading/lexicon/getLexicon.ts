@@ -2,14 +2,19 @@ import type { LanguageCode } from '../../languages/languages';
 import { findLanguageCode } from '../../languages/languageTags';
 import { getLanguageRules } from '../languages/getLanguageRules';
 import type { LanguageRules } from '../languages/languageRules';
-import { SHARED_FILLERS, SHARED_NEGATION_PREFIXES, SHARED_OPPOSITES } from '../languages/sharedRules';
 import { createClockTimeRules, type ClockTimeRule } from '../quantities/clockTimes';
-import { createAlternation, splitTerms } from '../text/termLists';
 
 import { createCommandTerms, type CommandTerms } from './commandTerms';
-import { getAmericanByBritishSpelling, loadMonthNames } from './generatedTables';
+import { getAmericanByBritishSpelling } from './generatedTables';
 import { createQuantityTerms, type QuantityTerms } from './quantityTerms';
-import { foldTermLists, foldTerms } from './termIndex';
+import { foldTermLists } from './termIndex';
+import {
+  createAttachedArticlePattern,
+  createFillerPattern,
+  createMultiplePattern,
+  createNegationPattern,
+  createOppositePatterns,
+} from './termPatterns';
 
 /** The rules of one language, folded and indexed for lookup. */
 export interface Lexicon {
@@ -23,35 +28,15 @@ export interface Lexicon {
   clockTimeRules: ClockTimeRule[];
   /** Matches each free or bound negation in words that are joined by spaces. */
   negationPattern: RegExp;
-  /** Each pattern matches the members of one group that exclude each other: opposites, or the months. */
+  /** Each pattern matches the members of one group that exclude each other: opposites, months or time units. */
   oppositePatterns: RegExp[];
   multiplePattern: RegExp;
   articles: Set<string>;
+  /** Matches the article at the start or the end of one word. */
+  attachedArticlePattern: RegExp;
 }
 
 const lexiconsByLanguage = new Map<LanguageCode | null, Lexicon>();
-
-function createFillerPattern(rules: LanguageRules): RegExp {
-  const fillers = createAlternation([SHARED_FILLERS, rules.fillers].flatMap(splitTerms));
-  const attachedFillers = createAlternation(rules.isUnspaced ? splitTerms(rules.fillers) : []);
-  const separator = '[\\s,.!?…，、。،]';
-  return new RegExp(`(?<=^|${separator})${fillers}(?:$|${separator}+)|${attachedFillers}${separator}*`, 'gi');
-}
-
-function createNegationPattern(rules: LanguageRules): RegExp {
-  const words = createAlternation(foldTermLists([rules.negations], rules));
-  const prefixes = createAlternation(foldTermLists([rules.negationPrefixes], rules));
-  // A stem must follow, because "a", "in" and "de" are also words.
-  const sharedPrefixes = `${createAlternation(splitTerms(SHARED_NEGATION_PREFIXES))}+(?=\\S{3})`;
-  const affixes = createAlternation(foldTermLists([rules.negationAffixes], rules));
-  return new RegExp(`(?<=^| )(?:${words}(?= |$)|${prefixes}+|${sharedPrefixes})|${affixes}`, 'g');
-}
-
-function createOppositePatterns(languageCode: LanguageCode | null, rules: LanguageRules): RegExp[] {
-  const groups = foldTermLists([rules.opposites, SHARED_OPPOSITES], rules).map((group) => group.split('/'));
-  const monthNames = foldTerms(languageCode ? loadMonthNames(languageCode) : [], rules);
-  return [...groups, monthNames].map((terms) => new RegExp(createAlternation(terms), 'g'));
-}
 
 function createLexicon(languageCode: LanguageCode | null): Lexicon {
   const rules = getLanguageRules(languageCode);
@@ -68,8 +53,9 @@ function createLexicon(languageCode: LanguageCode | null): Lexicon {
     clockTimeRules: createClockTimeRules(rules, quantityTerms),
     negationPattern: createNegationPattern(rules),
     oppositePatterns: createOppositePatterns(languageCode, rules),
-    multiplePattern: new RegExp(createAlternation(foldTermLists([rules.multiples], rules)), 'g'),
+    multiplePattern: createMultiplePattern(rules),
     articles: new Set(foldTermLists([rules.articles], rules)),
+    attachedArticlePattern: createAttachedArticlePattern(rules),
   };
 }
 

@@ -3,8 +3,8 @@ import type { LanguageRules, TermList } from '../languages/languageRules';
 import { METRIC_PREFIXES, SYMBOL_ABBREVIATIONS } from '../languages/sharedRules';
 import { splitTerms } from '../text/termLists';
 
-import { loadNumberWords } from './generatedTables';
-import { foldTerms, indexTerms } from './termIndex';
+import { loadNumberWords, type TableEntry } from './generatedTables';
+import { foldTermLists, indexTerms } from './termIndex';
 
 export interface NumberWord {
   value: number;
@@ -22,14 +22,12 @@ export interface QuantityTerms {
   symbolsByAbbreviation: Map<string, string>;
 }
 
-type Entry = [term: string, value: string];
-
 const MIN_STEM_LENGTH = 4;
 const METRIC_UNITS = ['g', 'l', 'm'];
 
-function listEntries(termListsByValue: Record<string, TermList> = {}, endings = ['']): Entry[] {
+function listEntries(termListsByValue: Record<string, TermList> = {}, endings = ['']): TableEntry[] {
   return Object.entries(termListsByValue).flatMap(([value, termList]) =>
-    splitTerms(termList).flatMap((term) => endings.map((ending): Entry => [term + ending, value])),
+    splitTerms(termList).flatMap((term) => endings.map((ending): TableEntry => [term + ending, value])),
   );
 }
 
@@ -61,25 +59,24 @@ function indexNumberStems(numberWords: Map<string, NumberWord>): Map<string, num
   );
 }
 
-function listUnitEntries(rules: LanguageRules): Entry[] {
+function listUnitEntries(rules: LanguageRules): TableEntry[] {
   const units = listEntries(rules.units, ['', ...splitTerms(rules.unitEndings)]);
   const prefixes = listEntries({ ...METRIC_PREFIXES, ...rules.metricPrefixes });
   const prefixedUnits = units
     .filter(([, symbol]) => METRIC_UNITS.includes(symbol))
     .flatMap(([name, symbol]) =>
-      prefixes.map(([prefix, prefixSymbol]): Entry => [prefix + name, prefixSymbol + symbol]),
+      prefixes.map(([prefix, prefixSymbol]): TableEntry => [prefix + name, prefixSymbol + symbol]),
     );
   return [...units, ...prefixedUnits];
 }
 
 export function createQuantityTerms(languageCode: LanguageCode | null, rules: LanguageRules): QuantityTerms {
-  const connectors = [...splitTerms(rules.symbols?.['&']), ...splitTerms(rules.numberConnectors)];
   const numberWords = indexNumberWords(languageCode, rules);
   return {
     numberWords,
     cardinalsByValue: indexCardinalsByValue(numberWords),
     valuesByNumberStem: indexNumberStems(numberWords),
-    numberConnectors: new Set(foldTerms(connectors, rules)),
+    numberConnectors: new Set(foldTermLists([rules.symbols?.['&'], rules.numberConnectors], rules)),
     symbolsByName: indexTerms([...listUnitEntries(rules), ...listEntries(rules.symbols)], rules),
     symbolsByAbbreviation: new Map(listEntries(SYMBOL_ABBREVIATIONS)),
   };

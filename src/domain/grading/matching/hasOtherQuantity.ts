@@ -1,18 +1,21 @@
+import { UNIT_SYMBOL_PATTERN } from '../languages/sharedRules';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { listBoundNumbers } from '../quantities/listBoundNumbers';
-import { isNumberToken } from '../quantities/readTokens';
 import type { NormalizedText } from '../text/normalizeText';
 
-import { hasOtherNumberForm } from './isExactMatch';
+import { hasOtherSpokenForm } from './hasOtherSpokenForm';
 import { hasReplacement, isSameSequence, listDifferences } from './listDifferences';
 import { isSimilarText } from './similarity';
 
-const NUMBER_SIGN_OR_UNIT_PATTERN = /[\d+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢#♯♭]|^(?:[kdcmμ][glm]|h|min)$/;
+/** Excludes "&", "." and "~", which stand for the everyday words "and", "point" and "to". */
+const DIGIT_OR_SIGN_PATTERN = /[^\p{L}\p{M}&.~:]/u;
+const LEADING_DIGIT_PATTERN = /^\d/;
 const CLOCK_TIME_PATTERN = /\d+:\d+/g;
 const SINGLE_LETTER_PATTERN = /^[a-zα-ωа-я]$/;
+const NUMBER_CONTEXT_OFFSETS = [-2, -1, 1, 2, 3];
 
 function listQuantityValues({ values }: NormalizedText): string[] {
-  return values.filter((value) => NUMBER_SIGN_OR_UNIT_PATTERN.test(value));
+  return values.filter((value) => DIGIT_OR_SIGN_PATTERN.test(value) || UNIT_SYMBOL_PATTERN.test(value));
 }
 
 function listClockTimes({ valueKeys }: NormalizedText): string[] {
@@ -28,23 +31,25 @@ function hasOtherOrdinal(expected: NormalizedText, response: NormalizedText): bo
   return !isAmbiguous && countOrdinals(expected) !== countOrdinals(response);
 }
 
-/**
- * Lists the word after each number, or null if the number is an article. This covers the units that no table has:
- * days, drops, megabytes.
- */
-function listCountedWords({ tokens }: NormalizedText, { articles }: Lexicon): (string | null)[] {
-  return tokens.flatMap((token, index) => {
-    if (!isNumberToken(token)) return [];
-    return articles.has(token.spelling ?? '') ? null : (tokens[index + 1]?.value ?? '');
+/** Lists the values around each number, or none for a "1" that can be an article. */
+function listNumberContexts({ tokens, values }: NormalizedText, { articles }: Lexicon): string[][] {
+  const hasIndefiniteArticle = tokens.some((token) => token.kind === 'cardinal' && articles.has(token.spelling ?? ''));
+  const numberIndexes = values.flatMap((value, index) => (LEADING_DIGIT_PATTERN.test(value) ? index : []));
+  return numberIndexes.map((index) => {
+    const isArticle = hasIndefiniteArticle && values[index] === '1';
+    return isArticle ? [] : NUMBER_CONTEXT_OFFSETS.map((offset) => values[index + offset] ?? '');
   });
 }
 
-function hasOtherCountedWord(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
-  const responseWords = listCountedWords(response, lexicon);
-  return listCountedWords(expected, lexicon).some((word, index) => {
-    const responseWord = responseWords[index] ?? null;
-    return word !== null && responseWord !== null && word !== responseWord && !isSimilarText(word, responseWord);
-  });
+/** The words around a number state its unit or limit, also where no table has them: "at most 20 drops per dose". */
+function hasOtherNumberContext(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
+  const responseContexts = listNumberContexts(response, lexicon);
+  return listNumberContexts(expected, lexicon).some((context, numberIndex) =>
+    context.some((word, wordIndex) => {
+      const responseWord = responseContexts[numberIndex]?.[wordIndex];
+      return responseWord !== undefined && word !== responseWord && !isSimilarText(word, responseWord);
+    }),
+  );
 }
 
 function hasOtherBoundNumber(expected: NormalizedText, response: NormalizedText, lexicon: Lexicon): boolean {
@@ -75,9 +80,9 @@ export function hasOtherQuantity(expected: NormalizedText, response: NormalizedT
   return (
     !isSameSequence(listQuantityValues(expected), listQuantityValues(response)) ||
     !isSameSequence(listClockTimes(expected), listClockTimes(response)) ||
-    hasOtherNumberForm(expected, response) ||
+    hasOtherSpokenForm(expected, response, lexicon) ||
     hasOtherOrdinal(expected, response) ||
-    hasOtherCountedWord(expected, response, lexicon) ||
+    hasOtherNumberContext(expected, response, lexicon) ||
     hasOtherBoundNumber(expected, response, lexicon) ||
     hasOtherLetter(expected, response)
   );

@@ -1,13 +1,16 @@
-import { getPinyinByCharacter, getPronunciationsByEnglishWord } from '../lexicon/generatedTables';
+import { UNIT_SYMBOL_PATTERN } from '../languages/sharedRules';
+import { getPronunciationsByEnglishWord } from '../lexicon/generatedTables';
 import type { Lexicon } from '../lexicon/getLexicon';
 import { isNumberToken } from '../quantities/readTokens';
 import { applyRules } from '../text/foldText';
 import type { NormalizedText } from '../text/normalizeText';
 import { createKey } from '../text/splitWords';
 
+import { createPinyinKey } from './createPinyinKey';
 import { hasSameReading } from './hasSameReading';
 import { hasReplacement } from './listDifferences';
 
+const CONSONANTS_ONLY_PATTERN = /^[bcdfghjklmnpqrstvwxz]+$/;
 const SMALL_INTEGER_PATTERN = /^(?:\d\d?|100)\.?$/;
 
 /** Spells out the small numbers, because a recognizer writes "8" for "ate" and "20" for "vin". */
@@ -31,18 +34,14 @@ function isEnglishHomophone(expectedWords: string[], responseWords: string[]): b
   });
 }
 
-/** Returns the pinyin of Chinese text with its tone marks. */
-export function createPinyinKey({ writtenWords }: NormalizedText): string {
-  return createKey(writtenWords.map(findPinyin));
-}
-
-function findPinyin(character: string): string {
-  return getPinyinByCharacter().get(character)?.[0] ?? character;
+/** An abbreviation is not pronounced as it is spelled: the French rules would make "cm" a homophone of "km". */
+function isAbbreviation(word: string): boolean {
+  return UNIT_SYMBOL_PATTERN.test(word) || CONSONANTS_ONLY_PATTERN.test(word);
 }
 
 function createPronunciationKey(words: string[], { languageCode, rules }: Lexicon): string {
-  if (languageCode === 'zh') return createKey(words.map(findPinyin));
-  return createKey(words.map((word) => applyRules(word, rules.pronunciationRules)));
+  if (languageCode === 'zh') return createPinyinKey(words);
+  return createKey(words.map((word) => (isAbbreviation(word) ? word : applyRules(word, rules.pronunciationRules))));
 }
 
 function listNumbers({ tokens }: NormalizedText): string[] {

@@ -1,4 +1,4 @@
-export interface Differences {
+interface Differences {
   /** The items of the expected answer that the response lacks. */
   missing: string[];
   /** The items of the response that the expected answer lacks. */

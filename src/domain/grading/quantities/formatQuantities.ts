@@ -5,6 +5,8 @@ import { applyRules } from '../text/foldText';
 const DECIMAL_DENOMINATOR_PATTERN = /(?<= \. \d) 10º|(?<= \. \d\d) 100º/g;
 /** Matches "one point five million", whose last two words were read as one number. */
 const SCALED_DECIMAL_PATTERN = /(\d+) \. ([1-9])(0{3}|0{6}|0{9})\b/g;
+/** Matches the separator of "point five". */
+const BARE_DECIMAL_SEPARATOR_PATTERN = /(?<=^|\D )\.(?= \d)/g;
 const SPOKEN_DECIMAL_PATTERN = /\d \.(?: \d+\b(?<!000)(?!º| \/))+/g;
 const MONEY_WITH_CENTS_PATTERN = /(?<![\d.])(\d+) ([$€£]) (?:& )?(\d\d?)(?: ¢|$)/g;
 const DIGIT_PATTERN = /\d/;
@@ -15,6 +17,7 @@ const PHRASE_RULES: ReplacementRules = {
   mixedHalf: [/(?<![\d.])(\d+) (?:& (?:1 )?\/2|(?:& )?1 \/ ?2)\b/g, '$1.5'],
   bareFraction: [/(?<!\d )\/\d/g, '1 $&'],
   range: [/(?<=\d )~(?= \d)/g, '−'],
+  pesoSign: [/₱/g, '$$'],
   unitBeforeNumber: [/(?<!\d )([$€£¥₹₩₺₪%]) ([\d.]+)/g, '$2 $1'],
 };
 
@@ -37,6 +40,7 @@ function formatMoney(_: string, wholeAmount: string, currency: string, cents: st
 export function formatQuantities(tokenText: string): string[] {
   if (!DIGIT_PATTERN.test(tokenText)) return tokenText.split(' ');
   const decimalText = tokenText
+    .replace(BARE_DECIMAL_SEPARATOR_PATTERN, '0 .')
     .replace(DECIMAL_DENOMINATOR_PATTERN, '')
     .replace(SCALED_DECIMAL_PATTERN, formatScaledDecimal)
     .replace(SPOKEN_DECIMAL_PATTERN, (decimal) => decimal.replaceAll(' ', ''));

@@ -1,7 +1,8 @@
 import type { QuantityTerms } from '../lexicon/quantityTerms';
 import { matchTerm, type TermMatch } from '../lexicon/termIndex';
 
-import { readNumber, splitNumberCompound } from './readNumber';
+import { readNumber } from './readNumber';
+import { splitNumberCompound } from './splitNumberCompound';
 
 export interface Token {
   /** A "number" is digits with a period, which marks either an ordinal or the end of a sentence. */
@@ -36,8 +37,8 @@ function readToken(words: string[], index: number, followsNumber: boolean, terms
     return { value: { kind: 'symbol', value: symbol.value, spelling }, endIndex };
   }
   if (number) {
-    const kind = number.value.isOrdinal ? 'ordinal' : 'cardinal';
-    return { value: { kind, value: String(number.value.value), spelling }, endIndex };
+    const kind = number.isOrdinal ? 'ordinal' : 'cardinal';
+    return { value: { kind, value: String(number.value), spelling }, endIndex };
   }
   return { value: createLiteralToken(spelling, terms), endIndex };
 }

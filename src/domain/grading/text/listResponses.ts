@@ -12,7 +12,7 @@ export function selectTranscripts(transcripts: readonly string[]): string[] {
 }
 
 export function removeFillers(transcript: string, lexicon: Lexicon): string {
-  return transcript.replace(lexicon.fillerPattern, '').trim();
+  return transcript.trim().replace(lexicon.fillerPattern, '').trim();
 }
 
 /** Returns `transcript` as it is, without fillers, and also without a repeated start. A card can contain either. */

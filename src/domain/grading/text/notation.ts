@@ -7,9 +7,13 @@ const NOTATION_RULES: ReplacementRules = {
   exponent: [/(?<=\d)[⁻⁰¹²³⁴-⁹]+/g, '^$&'],
   vulgarFraction: [/[¼-¾⅐-⅞]/g, ' $&'],
   degreeLookalike: [/[º˚](?= ?[CF]\b)/g, '°'],
-  trailingMinus: [/(?<=\b[A-Z0][A-Za-z]?)-\s*$/g, '−'],
+  // "AB-" and "Cl-", but not the first hyphen of "T- and B-cells".
+  trailingMinus: [/(?<=\b[A-Z0][A-Za-z]?)-(?=$|[\s.,;!?)])(?! \S+ \S+-\S)/g, '−'],
+  // "a - b" and "2-(x)", but not "x-ray".
   subtraction: [/(?<=\d ?|\) ?|(?:^|[\d\s(=+])[A-Za-z] ?)-(?= ?(?:\(|[A-Za-z](?:$|[\s)=+])))/g, '−'],
+  // Other letters after a hyphen are more likely an ending: "-e".
   negatedVariable: [/(?<=^|[=(] ?)-(?=[bxyz]\b)/g, '−'],
+  // "-5" and "2-3", but not "COVID-19".
   minusOrRange: [/(?<![A-Za-zÀ-ת])-(?= ?[$€£.,]?\d)|(?<=\d ?)[~〜～](?= ?\d)/g, '−'],
   multiplication: [/(?<=\d ?)x(?= |\d|$)|(?<=[\d)] ?|\b[A-Za-z] ?)[*·](?= ?[\w(])| \* /g, '×'],
 };

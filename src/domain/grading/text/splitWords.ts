@@ -1,5 +1,5 @@
 /** Matches a Chinese character, a kana, a Hangul syllable, or a Thai consonant with its vowels and marks. */
-const SYLLABLE_PATTERN = /[々〇ぁ-ゖァ-ヺー㐀-鿿가-힣]|[เ-ไ]?[ก-ฮ][ะ-ฺ็-๎]*/g;
+const SYLLABLE_PATTERN = /[々ぁ-ゖァ-ヺー㐀-鿿가-힣]|[เ-ไ]?[ก-ฮ][ะ-ฺ็-๎]*/g;
 const SYLLABLE_SPACE_PATTERN = /(?<=[々-鿿가-힣ก-๎]) | (?=[々-鿿가-힣ก-๎])/g;
 const SPACED_THOUSANDS_PATTERN = /(?<![\d.,:/])[1-9]\d{0,2}(?:[ ']\d{3})+(?!\d)/g;
 const NON_DIGIT_PATTERN = /\D/g;
@@ -7,7 +7,7 @@ const BARE_DECIMAL_PATTERN = /(?<=^|[\s−])[.,]\d/g;
 const DIVISION_PATTERN = /[⁄∕÷]/g;
 /** Matches a number, a word with its inner apostrophes, a symbol, or the colon of a time or ratio. */
 const TOKEN_PATTERN =
-  /\d+(?:[.,]\d+)*[º.]?|[\p{L}\p{M}]+(?:'[\p{L}\p{M}]+)*|[+−±×/=≠≈<>≤≥^√%‰°$€£¥₹₩₽₺₪₴¢&#♯♭]|(?<=\d):(?=\d)/gu;
+  /\d+(?:[.,]\d+)*[º.]?|[\p{L}\p{M}]+(?:'[\p{L}\p{M}]+)*|[+−±×/=≠≈<>≤≥^√∞%‰°$€£¥₹₩₽₺₪₴₱¢&#♯♭]|(?<=\d):(?=\d)/gu;
 
 const SEPARATED_DIGITS_PATTERN = /^(\d+[.,][\d.,]*\d)[º.]?$/;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}(?:\.\d+)?$/;

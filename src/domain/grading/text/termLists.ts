@@ -1,7 +1,7 @@
 import type { TermList } from '../languages/languageRules';
 
 const SYNTAX_CHARACTER_PATTERN = /[$()*+./?[\\\]^{|}]/g;
-const NEVER_MATCHING_SOURCE = '(?!)';
+const NEVER_MATCHING_SOURCE = '(?:(?!))';
 
 export function splitTerms(termList: TermList | undefined): string[] {
   return termList ? termList.split(', ') : [];
