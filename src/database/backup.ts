@@ -9,12 +9,13 @@ import {
   type Backup,
   type ChunkTable,
 } from '../domain/backup/backupFile';
+import { limitBackupSize } from '../domain/backup/backupSize';
 import { pairDraftSchema } from '../domain/lists/pair';
 import { formatLocalDate } from '../domain/time/localDate';
 
 import { insertJsonRows } from './bulkRows';
 import { deleteList, getAllLists } from './lists';
-import { createSearchText } from './pairMutations';
+import { assertListSize, createSearchText } from './pairMutations';
 import type { Database } from './schema';
 import { abortUnfinishedSessions } from './sessions';
 import { getSettings, updateSettings } from './settings';
@@ -28,6 +29,7 @@ interface Chunk {
   table: ChunkTable;
   rowsJson: string;
   rowCount: number;
+  byteCount: number;
   lastRowId: number;
 }
 
@@ -36,10 +38,12 @@ async function readChunks(database: Database, table: ChunkTable): Promise<Chunk[
   const chunks: Chunk[] = [];
   while (true) {
     const { rows } = await sql<Omit<Chunk, 'table'>>`
-      SELECT json_group_array(json_array(${columns})) AS rowsJson, count(*) AS rowCount, max(rowNumber) AS lastRowId
-      FROM (
-        SELECT rowid AS rowNumber, * FROM ${sql.table(table)}
-        WHERE rowid > ${chunks.at(-1)?.lastRowId ?? 0} ORDER BY rowid LIMIT ${CHUNK_ROW_COUNT}
+      SELECT *, octet_length(rowsJson) AS byteCount FROM (
+        SELECT json_group_array(json_array(${columns})) AS rowsJson, count(*) AS rowCount, max(rowNumber) AS lastRowId
+        FROM (
+          SELECT rowid AS rowNumber, * FROM ${sql.table(table)}
+          WHERE rowid > ${chunks.at(-1)?.lastRowId ?? 0} ORDER BY rowid LIMIT ${CHUNK_ROW_COUNT}
+        )
       )`.execute(database);
     if (!rows[0]?.rowCount) return chunks;
     chunks.push({ table, ...rows[0] });
@@ -49,8 +53,9 @@ async function readChunks(database: Database, table: ChunkTable): Promise<Chunk[
 /** Returns the lines of a backup of one consistent state of the database. */
 export function exportBackup(database: Database, now: Date): Promise<string[]> {
   return database.transaction().execute(async (transaction) => {
-    const chunks: Chunk[] = [];
-    for (const table of CHUNK_TABLES) chunks.push(...(await readChunks(transaction, table)));
+    const allChunks: Chunk[] = [];
+    for (const table of CHUNK_TABLES) allChunks.push(...(await readChunks(transaction, table)));
+    const chunks = limitBackupSize(allChunks);
     const { receiptId, signature } = await transaction.selectFrom('entitlement').selectAll().executeTakeFirstOrThrow();
     const header = {
       exportedAt: now.toISOString(),
@@ -69,7 +74,7 @@ export function exportBackup(database: Database, now: Date): Promise<string[]> {
 function insertChunk(database: Database, table: ChunkTable, rowsJson: string): Promise<void> {
   if (table !== 'pair') return insertJsonRows(database, table, COLUMNS_BY_TABLE[table], rowsJson);
   const rows = v
-    .parse(pairRowsSchema, JSON.parse(rowsJson))
+    .parse(pairRowsSchema, JSON.parse(rowsJson), { abortEarly: true })
     .map(([a, b, note, ...otherValues]) => [createSearchText({ a, b, note }), a, b, note, ...otherValues]);
   return insertJsonRows(database, table, ['searchText', ...COLUMNS_BY_TABLE.pair], JSON.stringify(rows));
 }
@@ -92,9 +97,20 @@ export function restoreBackup(
       await insertChunk(transaction, table, decodeLine(chunkLines[chunkIndex]));
       onProgress?.((chunkIndex + 1) / chunkLines.length);
     }
+    for (const list of header.lists) await assertListSize(transaction, list.id);
     await updateSettings(transaction, header.settings);
     await abortUnfinishedSessions(transaction);
   });
+}
+
+/** SQLite leaves deleted rows in free pages and in the write-ahead log, where they stay readable and take space. */
+async function eraseDeletedRows(database: Database): Promise<void> {
+  try {
+    await sql`VACUUM`.execute(database);
+    await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(database);
+  } catch {
+    // VACUUM needs free disk space. The deletion is committed, so its caller must not see a failure.
+  }
 }
 
 /** Keeps the entitlement and today's usage count. */
@@ -105,4 +121,5 @@ export async function deleteAllData(database: Database, now: Date): Promise<void
     }
     await transaction.deleteFrom('dailyUsage').where('date', '<', formatLocalDate(now)).execute();
   });
+  await eraseDeletedRows(database);
 }

@@ -3,8 +3,9 @@ import type { ListSummary } from '../domain/lists/listSummary';
 import type { PairDraft } from '../domain/lists/pair';
 import { calculateDueCutoff, MIN_MASTERED_BOX, NEW_BOX } from '../domain/scheduling/leitner';
 
-import { appendPairs } from './pairMutations';
+import { appendPairs, assertListSize } from './pairMutations';
 import type { Database } from './schema';
+import { createStorablePair, createStorableText } from './storableText';
 
 interface NewList {
   draft: ListDraft;
@@ -12,19 +13,21 @@ interface NewList {
   sourcePackId?: string;
 }
 
-/** Stores the list with its pairs in one transaction, and returns its id. */
+/** Stores the list with its pairs in one transaction, and returns its id. Rejects above MAX_LIST_PAIR_COUNT pairs. */
 export function insertList(
   database: Database,
   { draft, pairs = [], sourcePackId }: NewList,
   now: Date,
 ): Promise<string> {
+  const name = createStorableText(draft.name);
   return database.transaction().execute(async (transaction) => {
     const { id } = await transaction
       .insertInto('list')
-      .values({ ...draft, sourcePackId, createdAt: now.toISOString(), updatedAt: now.toISOString() })
+      .values({ ...draft, name, sourcePackId, createdAt: now.toISOString(), updatedAt: now.toISOString() })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await appendPairs(transaction, id, pairs, now);
+    await appendPairs(transaction, id, pairs.map(createStorablePair), now);
+    await assertListSize(transaction, id);
     return id;
   });
 }
@@ -37,7 +40,7 @@ export async function updateList(
 ): Promise<void> {
   await database
     .updateTable('list')
-    .set({ ...changes, updatedAt: now.toISOString() })
+    .set({ ...changes, name: changes.name && createStorableText(changes.name), updatedAt: now.toISOString() })
     .where('id', '=', listId)
     .execute();
 }

@@ -11,6 +11,9 @@ import {
 import { migrateDatabase } from './migrations/migrateDatabase';
 import type { Database, Schema } from './schema';
 
+/** With the default of 2,000, deleting a long history writes the same index pages many times. */
+const PAGE_CACHE_KIBIBYTES = 32_000;
+
 export type SqlValue = string | number | null;
 
 /** The subset of expo-sqlite's SQLiteDatabase that the app calls. */
@@ -51,8 +54,12 @@ export async function openDatabase(sqlConnection: SqlConnection): Promise<Databa
       createQueryCompiler: () => new SqliteQueryCompiler(),
     },
   });
+  // The migrations come first: the journal mode must not be written to a newer version's file, and with foreign keys
+  // on, a migration that rebuilds a table would delete the rows that refer to it.
+  await migrateDatabase(database);
   await sql`PRAGMA journal_mode = WAL`.execute(database);
   await sql`PRAGMA foreign_keys = ON`.execute(database);
-  await migrateDatabase(database);
+  // A negative size is in kibibytes instead of pages.
+  await sql`PRAGMA cache_size = ${sql.lit(-PAGE_CACHE_KIBIBYTES)}`.execute(database);
   return database;
 }

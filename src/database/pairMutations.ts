@@ -7,6 +7,7 @@ import { normalizeSearchText } from '../domain/lists/searchText';
 import { insertJsonRows } from './bulkRows';
 import { getListPairs } from './pairQueries';
 import type { Database, Schema } from './schema';
+import { createStorablePair } from './storableText';
 
 export type AddPairsResult = { kind: 'added'; addedCount: number } | { kind: 'list-full' };
 
@@ -24,7 +25,19 @@ async function touchList(transaction: Transaction<Schema>, listId: string, now: 
   await transaction.updateTable('list').set({ updatedAt: now.toISOString() }).where('id', '=', listId).execute();
 }
 
-/** Stores `pairs` as new pairs at the end of the list. */
+/** Throws, which rolls `transaction` back, if the list has more than MAX_LIST_PAIR_COUNT pairs. */
+export async function assertListSize(transaction: Transaction<Schema>, listId: string): Promise<void> {
+  const { pairCount } = await transaction
+    .selectFrom('pair')
+    .select(({ fn }) => fn.countAll<number>().as('pairCount'))
+    .where('listId', '=', listId)
+    .executeTakeFirstOrThrow();
+  if (pairCount > MAX_LIST_PAIR_COUNT) {
+    throw new RangeError(`a list must have at most ${MAX_LIST_PAIR_COUNT} pairs, got ${pairCount}`);
+  }
+}
+
+/** Stores `pairs`, which come from `createStorablePair`, as new pairs at the end of the list. */
 export async function appendPairs(
   transaction: Transaction<Schema>,
   listId: string,
@@ -51,12 +64,23 @@ export async function appendPairs(
   await insertJsonRows(transaction, 'pair', columns, JSON.stringify(rows));
 }
 
+/** Returns the pairs whose sides are neither in `existingPairs` nor earlier in `pairs`. */
+function selectNewPairs(pairs: PairDraft[], existingPairs: PairDraft[]): PairDraft[] {
+  const usedKeys = new Set(existingPairs.map(createPairKey));
+  const newPairs: PairDraft[] = [];
+  for (const pair of pairs) {
+    const key = createPairKey(pair);
+    if (!usedKeys.has(key)) newPairs.push(pair);
+    usedKeys.add(key);
+  }
+  return newPairs;
+}
+
 /** Adds those of `pairs` whose sides the list does not have yet, so existing pairs keep their progress. */
 export function addPairs(database: Database, listId: string, pairs: PairDraft[], now: Date): Promise<AddPairsResult> {
   return database.transaction().execute(async (transaction) => {
     const existingPairs = await getListPairs(transaction, listId);
-    const existingKeys = new Set(existingPairs.map(createPairKey));
-    const newPairs = pairs.filter((pair) => !existingKeys.has(createPairKey(pair)));
+    const newPairs = selectNewPairs(pairs.map(createStorablePair), existingPairs);
     if (existingPairs.length + newPairs.length > MAX_LIST_PAIR_COUNT) return { kind: 'list-full' };
     await appendPairs(transaction, listId, newPairs, now);
     await touchList(transaction, listId, now);
@@ -77,12 +101,12 @@ export function updatePair(
       .select('listId')
       .where('id', '=', pairId)
       .executeTakeFirstOrThrow();
-    const draftKey = createPairKey(draft);
-    const listPairs = await getListPairs(transaction, listId);
-    if (listPairs.some((pair) => pair.id !== pairId && createPairKey(pair) === draftKey)) return 'duplicate';
+    const pair = createStorablePair(draft);
+    const otherPairs = (await getListPairs(transaction, listId)).filter(({ id }) => id !== pairId);
+    if (selectNewPairs([pair], otherPairs).length === 0) return 'duplicate';
     await transaction
       .updateTable('pair')
-      .set({ ...draft, searchText: createSearchText(draft) })
+      .set({ ...pair, searchText: createSearchText(pair) })
       .where('id', '=', pairId)
       .execute();
     await touchList(transaction, listId, now);
@@ -101,9 +125,12 @@ export function deletePair(database: Database, pairId: string, now: Date): Promi
   });
 }
 
+/** Does nothing if the list has a pair with the same sides again. Rejects if the list is full or has been deleted. */
 export function restorePair(database: Database, { pair, attempts }: DeletedPair): Promise<void> {
   return database.transaction().execute(async (transaction) => {
+    if (selectNewPairs([pair], await getListPairs(transaction, pair.listId)).length === 0) return;
     await transaction.insertInto('pair').values(pair).execute();
+    await assertListSize(transaction, pair.listId);
     for (const attempt of attempts) await transaction.insertInto('attempt').values(attempt).execute();
   });
 }

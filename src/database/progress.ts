@@ -2,13 +2,15 @@ import { addDays } from 'date-fns/addDays';
 import { sql } from 'kysely';
 
 import type { ItemCountByDate } from '../domain/progress/practiceDays';
-import { calculateDueCutoff, MIN_MASTERED_BOX, NEW_BOX } from '../domain/scheduling/leitner';
+import { calculateDueCutoff, MAX_BOX, MIN_MASTERED_BOX } from '../domain/scheduling/leitner';
 import type { ListLanguages } from '../domain/session/sessionItem';
 
 import type { Database } from './schema';
 
 const FORECAST_DAY_COUNT = 7;
 const HARDEST_PAIR_COUNT = 5;
+const NO_LIMIT = -1;
+const REVIEW_BOXES = Array.from({ length: MAX_BOX }, (_box, index) => index + 1);
 
 export interface ForecastDay {
   date: Date;
@@ -43,23 +45,21 @@ export async function getItemCountByDate(database: Database): Promise<ItemCountB
 }
 
 async function getForecast(database: Database, now: Date): Promise<ForecastDay[]> {
-  const dates = Array.from({ length: FORECAST_DAY_COUNT }, (_date, dayIndex) => addDays(now, dayIndex));
-  // A comparison is 0 or 1, so the sum is the number of days that end before `dueAt`.
-  const comparisons = dates.map((date) => sql`(dueAt > ${calculateDueCutoff(date)})`);
-  const rows = await database
-    .selectFrom('pair')
-    .select(({ fn }) => [
-      sql<number>`${sql.join(comparisons, sql` + `)}`.as('dayIndex'),
-      fn.countAll<number>().as('reviewCount'),
-    ])
-    .where('box', '>', NEW_BOX)
-    .where('dueAt', '<=', calculateDueCutoff(addDays(now, FORECAST_DAY_COUNT - 1)))
-    .groupBy('dayIndex')
-    .execute();
-  return dates.map((date, dayIndex) => ({
-    date,
-    reviewCount: rows.find((row) => row.dayIndex === dayIndex)?.reviewCount ?? 0,
-  }));
+  const forecast: ForecastDay[] = [];
+  for (let dayIndex = 0; dayIndex < FORECAST_DAY_COUNT; dayIndex += 1) {
+    const date = addDays(now, dayIndex);
+    const { reviewCount } = await database
+      .selectFrom('pair')
+      .select(({ fn }) => fn.countAll<number>().as('reviewCount'))
+      // With every list and box named, SQLite reads only the date's range of the index pairBySchedule.
+      .where('listId', 'in', database.selectFrom('list').select('id'))
+      .where('box', 'in', REVIEW_BOXES)
+      .$if(dayIndex > 0, (query) => query.where('dueAt', '>', calculateDueCutoff(addDays(date, -1))))
+      .where('dueAt', '<=', calculateDueCutoff(date))
+      .executeTakeFirstOrThrow();
+    forecast.push({ date, reviewCount });
+  }
+  return forecast;
 }
 
 /** Returns the most often missed pairs that are not mastered. */
@@ -69,7 +69,10 @@ function getHardestPairs(database: Database): Promise<HardPair[]> {
     .select(({ fn }) => ['pairId', fn.countAll<number>().as('missCount')])
     // SQLite matches a partial index against a literal, not against a parameter.
     .where('result', '=', sql.lit('WRONG' as const))
-    .groupBy('pairId');
+    .groupBy('pairId')
+    // In this order only the first few pairs are looked up. SQLite keeps a subquery's order only if it has a limit.
+    .orderBy('missCount', 'desc')
+    .limit(sql.lit(NO_LIMIT));
   return database
     .selectFrom(missCounts.as('missCounts'))
     .innerJoin('pair', 'pair.id', 'missCounts.pairId')

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import * as v from 'valibot';
 
 import { listDraftSchema } from '../lists/list';
@@ -8,6 +9,8 @@ import { formatLocalDate } from '../time/localDate';
 const BACKUP_FORMAT = 'pairs-backup';
 const BACKUP_VERSION = 1;
 const LINE_FEED_BYTE = 0x0a;
+/** Bounds the memory that parsing one line takes. A chunk of pairs at full length has under 9 MB. */
+const MAX_LINE_BYTES = 10_000_000;
 
 export const BACKUP_SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
 export const BACKUP_MIME_TYPE = 'application/octet-stream';
@@ -47,7 +50,7 @@ const headerSchema = v.object({
       updatedAt: timeSchema,
     }),
   ),
-  /** Describes each line after the header. */
+  /** Describes each line between the header and the checksum. */
   chunks: v.array(v.object({ table: v.picklist(CHUNK_TABLES), rowCount: v.number() })),
 });
 export type BackupHeader = v.InferOutput<typeof headerSchema>;
@@ -64,6 +67,11 @@ export function createBackupFileName(exportedAt: Date): string {
   return `voice-flashcards-backup-${formatLocalDate(exportedAt)}.jsonl`;
 }
 
+/** The last line of the file. It always has the same length, so it is found without a search. */
+function formatChecksumLine(checksum: number): string {
+  return `{"crc32":"${(checksum >>> 0).toString(16).padStart(8, '0')}"}\n`;
+}
+
 /** Returns the lines of the file, each with its line feed. */
 export function serializeBackup(header: BackupHeader, chunkJsons: string[]): string[] {
   const headerJson = JSON.stringify({
@@ -71,34 +79,45 @@ export function serializeBackup(header: BackupHeader, chunkJsons: string[]): str
     version: BACKUP_VERSION,
     ...v.parse(headerSchema, header),
   });
-  return [headerJson, ...chunkJsons].map((json) => `${json}\n`);
+  const lines = [headerJson, ...chunkJsons].map((json) => `${json}\n`);
+  const checksum = lines.reduce((seed, line) => CRC32.buf(new TextEncoder().encode(line), seed), 0);
+  return [...lines, formatChecksumLine(checksum)];
 }
 
 export function decodeLine(line: Uint8Array | undefined): string {
   return new TextDecoder('utf-8', { fatal: true }).decode(line);
 }
 
-/** Returns the first `maxCount` lines that end in a line feed. */
+/** Returns the first `maxCount` lines that end in a line feed. Stops before a line above MAX_LINE_BYTES. */
 function splitLines(bytes: Uint8Array, maxCount: number): Uint8Array[] {
   const lines: Uint8Array[] = [];
   let startIndex = 0;
   while (lines.length < maxCount) {
     const endIndex = bytes.indexOf(LINE_FEED_BYTE, startIndex);
-    if (endIndex === -1) break;
+    if (endIndex === -1 || endIndex - startIndex > MAX_LINE_BYTES) break;
     lines.push(bytes.subarray(startIndex, endIndex));
     startIndex = endIndex + 1;
   }
   return lines;
 }
 
-/** Validates the header and that no line is missing. The database's constraints validate the rows. */
+/** Returns the bytes before the checksum line, or null if they do not match it. */
+function extractVerifiedContent(bytes: Uint8Array): Uint8Array | null {
+  const content = bytes.subarray(0, -formatChecksumLine(0).length);
+  const checksumLine = decodeLine(bytes.subarray(content.length));
+  return checksumLine === formatChecksumLine(CRC32.buf(content)) ? content : null;
+}
+
+/** Validates the header and the checksum. The database's constraints validate the rows. */
 export function parseBackup(bytes: Uint8Array): { kind: 'backup'; backup: Backup } | BackupError {
   try {
     const headerValue: unknown = JSON.parse(decodeLine(splitLines(bytes, 1)[0]));
     const { version } = v.parse(versionSchema, headerValue);
     if (version > BACKUP_VERSION) return { kind: 'newer-version', version };
-    const header = v.parse(headerSchema, headerValue);
-    const chunkLines = splitLines(bytes, 1 + header.chunks.length).slice(1);
+    const content = extractVerifiedContent(bytes);
+    if (!content) return { kind: 'corrupt' };
+    const header = v.parse(headerSchema, headerValue, { abortEarly: true });
+    const chunkLines = splitLines(content, 1 + header.chunks.length).slice(1);
     return chunkLines.length === header.chunks.length
       ? { kind: 'backup', backup: { header, chunkLines } }
       : { kind: 'corrupt' };

@@ -1,0 +1,219 @@
+import { FAKE_PAID_REFERENCE } from '../../dev/fakes/fakePurchaseService';
+import { START_TIME } from '../../test/support/manualTimer';
+import { insertActiveSession, selectRows, storeProReceipt } from '../../test/support/sampleData';
+import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
+import {
+  createNumberedPairs,
+  createTestDatabase,
+  dumpDatabase,
+  exportBackupFile,
+  insertListWithPairs,
+  insertPractisedList,
+  recordResult,
+  restoreBackupFile,
+} from '../../test/support/testDatabase';
+import { parseBackup } from '../domain/backup/backupFile';
+
+import { deleteAllData, restoreBackup } from './backup';
+import { updateList } from './lists';
+import { openDatabase } from './openDatabase';
+import { addPairs } from './pairMutations';
+import { getListPairs } from './pairQueries';
+import { getAccess } from './sessions';
+import { getSettings, updateSettings } from './settings';
+
+const DUE_AT = '2027-03-10T07:00:00.000Z';
+
+let sqlConnection;
+let database;
+let listId;
+let sessionId;
+
+beforeEach(async () => {
+  sqlConnection = await openSqlJsConnection();
+  database = await openDatabase(sqlConnection);
+  ({ listId, sessionId } = await insertPractisedList(database));
+});
+
+async function exportHeader() {
+  return parseBackup(await exportBackupFile(database)).backup.header;
+}
+
+async function restoreToNewDatabase() {
+  const newDatabase = await createTestDatabase();
+  await restoreBackupFile(newDatabase, await exportBackupFile(database));
+  return newDatabase;
+}
+
+/** Restores a backup of the list whose only chunk is `pairRows`. */
+async function restorePairRows(pairRows) {
+  const header = { ...(await exportHeader()), chunks: [{ table: 'pair', rowCount: pairRows.length }] };
+  return restoreBackup(database, { header, chunkLines: [new TextEncoder().encode(JSON.stringify(pairRows))] });
+}
+
+test('a backup carries the receipt', async () => {
+  await storeProReceipt(database);
+
+  expect((await exportHeader()).receipt.receiptId).toBe(FAKE_PAID_REFERENCE);
+});
+
+describe('a restore on another phone', () => {
+  test.each(['list', 'pair', 'session', 'attempt'])('reproduces the table %s', async (table) => {
+    const newDatabase = await restoreToNewDatabase();
+
+    expect(await selectRows(newDatabase, table)).toEqual(await selectRows(database, table));
+  });
+
+  test('reproduces a list that spans several chunks', async () => {
+    await addPairs(database, listId, createNumberedPairs(4995), START_TIME);
+
+    const newDatabase = await restoreToNewDatabase();
+
+    expect(await getListPairs(newDatabase, listId)).toEqual(await getListPairs(database, listId));
+  });
+
+  test('applies the portable settings', async () => {
+    await updateSettings(database, { speechRate: 0.75 });
+
+    expect((await getSettings(await restoreToNewDatabase())).speechRate).toBe(0.75);
+  });
+
+  test('gives no consent to online recognition', async () => {
+    await updateSettings(database, { isOnlineRecognitionAllowed: true });
+
+    expect((await getSettings(await restoreToNewDatabase())).isOnlineRecognitionAllowed).toBe(false);
+  });
+
+  test('does not unlock Pro before the receipt is verified', async () => {
+    await storeProReceipt(database);
+
+    expect((await getAccess(await restoreToNewDatabase(), START_TIME)).isPro).toBe(false);
+  });
+
+  test('aborts a session that was running during the export', async () => {
+    await insertActiveSession(database, listId);
+
+    const sessions = await selectRows(await restoreToNewDatabase(), 'session');
+
+    expect(sessions).toMatchObject([{ state: 'DONE' }, { state: 'ABORTED' }]);
+  });
+});
+
+describe('a restore on the same phone', () => {
+  let file;
+
+  beforeEach(async () => {
+    file = await exportBackupFile(database);
+  });
+
+  test.each(['list', 'pair', 'session', 'attempt'])('undoes later changes to the table %s', async (table) => {
+    const savedRows = await selectRows(database, table);
+    await updateList(database, listId, { name: 'Renamed' }, START_TIME);
+    await addPairs(database, listId, createNumberedPairs(1), START_TIME);
+    await recordResult(database, sessionId, 'Pferd', 'CORRECT');
+
+    await restoreBackupFile(database, file);
+
+    expect(await selectRows(database, table)).toEqual(savedRows);
+  });
+
+  test('keeps a list that is not in the backup', async () => {
+    const laterListId = await insertListWithPairs(database, createNumberedPairs(2));
+
+    await restoreBackupFile(database, file);
+
+    expect(await getListPairs(database, laterListId)).toHaveLength(2);
+  });
+
+  test('returns no free session', async () => {
+    await insertActiveSession(database, listId);
+
+    await restoreBackupFile(database, file);
+
+    expect((await getAccess(database, START_TIME)).sessionsStartedToday).toBe(2);
+  });
+
+  test('keeps a later purchase', async () => {
+    await storeProReceipt(database);
+
+    await restoreBackupFile(database, file);
+
+    expect((await getAccess(database, START_TIME)).isPro).toBe(true);
+  });
+
+  test('reports its progress after each chunk', async () => {
+    const onProgress = jest.fn();
+
+    await restoreBackupFile(database, file, onProgress);
+
+    expect(onProgress.mock.calls).toEqual([[1 / 3], [2 / 3], [1]]);
+  });
+});
+
+describe('a restore is refused', () => {
+  test('for a box out of range', async () => {
+    const restoration = restorePairRows([['a', 'b', null, 'id', listId, 0, 6, DUE_AT, 'NONE']]);
+
+    await expect(restoration).rejects.toThrow('CHECK constraint failed');
+  });
+
+  test('for a pair without a list', async () => {
+    const restoration = restorePairRows([['a', 'b', null, 'id', 'missing', 0, 0, DUE_AT, 'NONE']]);
+
+    await expect(restoration).rejects.toThrow('FOREIGN KEY constraint failed');
+  });
+
+  test('for a list of 5,001 pairs', async () => {
+    const pairRows = createNumberedPairs(5001).map(({ a, b }, index) => [
+      a,
+      b,
+      null,
+      a,
+      listId,
+      index,
+      0,
+      DUE_AT,
+      'NONE',
+    ]);
+
+    await expect(restorePairRows(pairRows)).rejects.toThrow('at most 5000 pairs, got 5001');
+  });
+
+  test('without a change to the database', async () => {
+    const initialDump = await dumpDatabase(database);
+
+    await Promise.allSettled([restorePairRows([['a', 'b', null]])]);
+
+    expect(await dumpDatabase(database)).toEqual(initialDump);
+  });
+});
+
+describe('deleteAllData', () => {
+  test.each(['list', 'pair', 'session', 'attempt', 'setting'])('empties the table %s', async (table) => {
+    await deleteAllData(database, START_TIME);
+
+    expect(await selectRows(database, table)).toEqual([]);
+  });
+
+  test('keeps Pro', async () => {
+    await storeProReceipt(database);
+
+    await deleteAllData(database, START_TIME);
+
+    expect((await getAccess(database, START_TIME)).isPro).toBe(true);
+  });
+
+  test("keeps only today's usage count", async () => {
+    await insertActiveSession(database, listId, new Date('2027-03-09T12:00:00Z'));
+
+    await deleteAllData(database, START_TIME);
+
+    expect(await selectRows(database, 'dailyUsage')).toEqual([{ date: '2027-03-10', sessionsStarted: 1 }]);
+  });
+
+  test('leaves no deleted text in the database file', async () => {
+    await deleteAllData(database, START_TIME);
+
+    expect(Buffer.from(sqlConnection.exportFile()).includes('Katze')).toBe(false);
+  });
+});
