@@ -3,7 +3,6 @@ import type { LanguageCode } from '../languages/languages';
 import { MAX_LIST_NAME_LENGTH, MAX_LIST_PAIR_COUNT } from '../lists/list';
 
 import { extractCellText } from './cellText';
-import { findArticleMapping, prependArticles } from './columns/prependArticles';
 import { profileColumns, type ColumnProfile } from './columns/profileColumns';
 import { suggestLanguage } from './columns/suggestLanguage';
 import { suggestMapping } from './columns/suggestMapping';
@@ -103,11 +102,9 @@ export function buildImportPreview(source: ImportSource, overrides: Partial<Impo
   const cellFormat = resolveCellFormat(table, overrides);
   const columns = profileColumns(dataRows, columnNames, cellFormat);
   const mapping = resolveMapping(table.mapping ?? suggestMapping(columns), overrides);
-  const articleMapping = findArticleMapping(columns, mapping);
-  const rows = articleMapping ? prependArticles(dataRows, articleMapping, cellFormat) : dataRows;
 
   const rowCount = tableResult.kind === 'table' ? dataRows.length : tableResult.rowCount;
-  const mappedRows = mapRows(rowCount > MAX_LIST_PAIR_COUNT ? [] : rows, mapping, cellFormat);
+  const mappedRows = mapRows(rowCount > MAX_LIST_PAIR_COUNT ? [] : dataRows, mapping, cellFormat);
   const error = findPreviewError(rowCount, mappedRows.pairs.length);
   const getLanguage = (column: number) =>
     table.columnLanguages ? (table.columnLanguages[column] ?? null) : suggestLanguage(columns, column);

@@ -16,7 +16,7 @@ const ARTICLES_BY_LANGUAGE: [LanguageCode, string[]][] = [
   ['sv', ['en', 'ett']],
 ];
 
-export function isArticle(word: string, language: LanguageCode): boolean {
+function isArticle(word: string, language: LanguageCode): boolean {
   return ARTICLES_BY_LANGUAGE.some(([code, articles]) => code === language && articles.includes(word.toLowerCase()));
 }
 

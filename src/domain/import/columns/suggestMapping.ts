@@ -2,7 +2,6 @@ import type { ColumnMapping } from '../importTable';
 
 import { parseColumnName } from './columnNames';
 import { isSideRole } from './columnVocabulary';
-import { findArticleMapping } from './prependArticles';
 import type { ColumnProfile } from './profileColumns';
 
 const LETTER_PATTERN = /\p{L}/u;
@@ -41,8 +40,7 @@ function suggestSides(columns: ColumnProfile[]): [number, number] {
 
 /** A column that the header names as the note is taken even if few rows have one. Any other must be mostly filled. */
 function suggestNoteColumn(columns: ColumnProfile[], columnA: number, columnB: number): number | null {
-  const articleColumn = findArticleMapping(columns, { columnA, columnB, noteColumn: null })?.articleColumn;
-  const otherColumns = columns.filter(({ index }) => ![columnA, columnB, articleColumn].includes(index));
+  const otherColumns = columns.filter(({ index }) => ![columnA, columnB].includes(index));
   const isSupportingText = (column: ColumnProfile) =>
     column.role !== 'metadata' &&
     !isSideRole(column.role) &&

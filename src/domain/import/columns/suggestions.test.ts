@@ -118,3 +118,11 @@ describe('language of side A', () => {
     expect(previewText('German,English\nPuls,pulse', { columnA: 1, columnB: 0 }).suggestedLangA).toBe('en');
   });
 });
+
+test('a column of articles is the note, not a side', () => {
+  expect(previewText('der,Puls,pulse\ndie,Wunde,wound\ndas,Bett,bed').pairs[0]).toEqual({
+    a: 'Puls',
+    b: 'pulse',
+    note: 'der',
+  });
+});
