@@ -4,7 +4,9 @@ import { startLockedSession } from '../../support/lockedSession';
 
 import { createStepsArbitrary, runSteps } from './steps';
 
-const PARAMETERS = { seed: 3, numRuns: 20 };
+const PARAMETERS = { seed: 3, numRuns: 40 };
+const MAX_STEP_COUNT = 20;
+const FAULT_DURATION_MS = 5000;
 const RESPONSE_DELAY_MS = 1500;
 // On Android, a shorter call that begins with the recognizer cannot be told from the recognizer's own focus request.
 const CALL_DURATION_MS = 10_000;
@@ -12,11 +14,21 @@ const CALL_DURATION_MS = 10_000;
 const isInCall = ({ audioModule }) => !audioModule.behavior.canPlay;
 const hasMediaControls = (session) => session.audioModule.getLoopPlayer() && !isInCall(session);
 
+function receiveCall(session) {
+  if (isInCall(session)) return;
+  session.beginCall();
+  session.timer.scheduleCallback(session.endCall, CALL_DURATION_MS);
+}
+
 const ACTIONS = {
-  receiveCall(session) {
-    if (isInCall(session)) return;
-    session.beginCall();
-    session.timer.scheduleCallback(session.endCall, CALL_DURATION_MS);
+  receiveCall,
+  receiveCallAtRecognizerStart(session) {
+    const subscription = session.recognitionModule.addListener('start', () => receiveCall(session));
+    session.timer.scheduleCallback(subscription.remove, FAULT_DURATION_MS);
+  },
+  blockRecognizer({ recognitionModule: { behavior }, timer }) {
+    behavior.startError = 'busy';
+    timer.scheduleCallback(() => (behavior.startError = null), FAULT_DURATION_MS);
   },
   pressHeadsetPause: (session) => hasMediaControls(session) && session.audioModule.pressPause(),
   pressHeadsetPlay: (session) => hasMediaControls(session) && session.audioModule.pressPlay(),
@@ -53,7 +65,7 @@ async function runScenario(operatingSystem, steps) {
 
 describe.each(['ios', 'android'])('with the real adapters on a locked %s phone', (operatingSystem) => {
   test('no interruption or fault changes a grade', async () => {
-    const property = fc.asyncProperty(createStepsArbitrary(ACTIONS), async (steps) => {
+    const property = fc.asyncProperty(createStepsArbitrary(ACTIONS, MAX_STEP_COUNT), async (steps) => {
       const session = await runScenario(operatingSystem, steps);
 
       expect(await session.selectResults()).toEqual(['CORRECT', 'CORRECT', 'CORRECT', 'CORRECT', 'CORRECT']);
@@ -63,7 +75,7 @@ describe.each(['ios', 'android'])('with the real adapters on a locked %s phone',
   });
 
   test('no interruption or fault leaks a resource', async () => {
-    const property = fc.asyncProperty(createStepsArbitrary(ACTIONS), async (steps) => {
+    const property = fc.asyncProperty(createStepsArbitrary(ACTIONS, MAX_STEP_COUNT), async (steps) => {
       const session = await runScenario(operatingSystem, steps);
 
       expect(session.listHeldResources()).toEqual([]);

@@ -11,6 +11,7 @@ import { createTestDevice } from '../../support/testDevice';
 import { observeSession } from './observeSession';
 import { createStepsArbitrary, runSteps } from './steps';
 
+const MAX_STEP_COUNT = 60;
 const FAULT_DURATION_MS = 3000;
 
 function submitResponse({ getSnapshot, services }, text) {
@@ -39,6 +40,14 @@ const ACTIONS = {
   discardSilences: ({ engine }) => engine.resume({ shouldDiscardSilences: true }),
   skipItem: ({ engine }) => engine.skipItem(),
   regradeAttempt: ({ engine }) => engine.regradeLastAttempt(),
+  skipDuringResume({ engine }) {
+    engine.resume();
+    engine.skipItem();
+  },
+  regradeDuringResume({ engine }) {
+    engine.resume();
+    engine.regradeLastAttempt();
+  },
   interruptAudio: ({ services }) => services.audioSession.simulateInterruption(),
   pressHeadsetPlay: ({ services }) => services.audioSession.simulateHeadsetPlay(),
   failRecognizer: (session) => injectFault(session, 'recognitionFailure', 'transient'),
@@ -63,7 +72,7 @@ export function createScenarioArbitrary(modes, endings = Object.keys(ENDINGS)) {
     mode: fc.constantFrom(...modes),
     /** The duration of each SQL statement and of resuming the audio. */
     latencyMs: fc.constantFrom(0, 200),
-    steps: createStepsArbitrary(ACTIONS),
+    steps: createStepsArbitrary(ACTIONS, MAX_STEP_COUNT),
     ending: fc.constantFrom(...endings),
   });
 }

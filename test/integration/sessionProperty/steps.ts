@@ -7,13 +7,13 @@ const MAX_CALLBACK_WAIT_MS = 7000;
 const MAX_MICROTASK_COUNT = 400;
 
 /** A step waits for `trigger`, which can be a delay in ms, then for `microtaskCount` microtasks, and then acts. */
-export function createStepsArbitrary(actions) {
+export function createStepsArbitrary(actions, maxStepCount) {
   const stepArbitrary = fc.record({
     trigger: fc.constantFrom('none', 'none', 'timer-callback', 'timer-callback', 100, 700, 2000, 30_000),
     microtaskCount: fc.oneof(fc.nat(10), fc.nat(MAX_MICROTASK_COUNT)),
     actionName: fc.constantFrom(...Object.keys(actions)),
   });
-  return fc.noBias(fc.array(stepArbitrary, { maxLength: 60, size: 'max' }));
+  return fc.noBias(fc.array(stepArbitrary, { maxLength: maxStepCount, size: 'max' }));
 }
 
 export async function runSteps(session, actions, steps) {
