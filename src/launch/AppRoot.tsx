@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createTranslator } from '../i18n/createTranslator';
 import { createQueryClient } from '../queries/queryClient';
 import { ServicesContext, type Services } from '../services';
+import { IsInsideRouterContext } from '../ui/ScreenStatusBar';
 import { FONT_SOURCES } from '../ui/typography';
 
 import { launchApp } from './launchApp';
@@ -18,6 +19,7 @@ interface AppRootProps {
   createServices: () => Promise<Services>;
   /** The user's preferred locales, most preferred first. */
   deviceLocales: string[];
+  /** The router. */
   children: ReactNode;
 }
 
@@ -51,7 +53,11 @@ export function AppRoot({ createServices, deviceLocales, children }: AppRootProp
       <KeyboardProvider>
         <I18nextProvider i18n={translator}>
           <QueryClientProvider client={queryClient}>
-            {services && <ServicesContext value={services}>{children}</ServicesContext>}
+            {services && (
+              <ServicesContext value={services}>
+                <IsInsideRouterContext value>{children}</IsInsideRouterContext>
+              </ServicesContext>
+            )}
             {launch.error && <LaunchErrorScreen error={launch.error} onRetry={launch.refetch} />}
           </QueryClientProvider>
         </I18nextProvider>

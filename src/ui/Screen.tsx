@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from './layout';
+import { ScreenStatusBar } from './ScreenStatusBar';
 import { SPACING, useColors } from './theme';
 
 /** Room below a focused field for its error message. */
@@ -24,10 +24,15 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = Math.max(insets.bottom, SPACING.lg);
+  const safeAreaPadding = {
+    paddingTop: Math.max(insets.top, SPACING.md),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
 
   return (
-    <View style={[layout.fill, { backgroundColor: colors.background, paddingTop: Math.max(insets.top, SPACING.md) }]}>
-      <StatusBar style={colors.isDark ? 'light' : 'dark'} />
+    <View style={[layout.fill, safeAreaPadding, { backgroundColor: colors.background }]}>
+      <ScreenStatusBar />
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView

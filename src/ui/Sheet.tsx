@@ -46,7 +46,11 @@ export function Sheet({ isVisible, onClose, header, isFullHeight, children }: Sh
         <Animated.View
           entering={FadeInDown.duration(ANIMATION_MS)}
           onAccessibilityEscape={onClose}
-          style={[styles.panel, isFullHeight && layout.fill, { backgroundColor: colors.surface }]}
+          style={[
+            styles.panel,
+            isFullHeight && layout.fill,
+            { backgroundColor: colors.surface, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
         >
           {header && <View style={styles.header}>{header}</View>}
           <ScrollView

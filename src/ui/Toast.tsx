@@ -31,7 +31,8 @@ export function useShowToast(): (toast: Toast) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
-  const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg) + FOOTER_CLEARANCE;
+  const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom, SPACING.lg) + FOOTER_CLEARANCE;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -49,7 +50,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <View style={layout.fill}>
       <ShowToastContext value={setToast}>{children}</ShowToastContext>
       {toast && (
-        <KeyboardStickyView style={[styles.position, { bottom }]}>
+        <KeyboardStickyView style={[styles.position, { bottom, left: insets.left, right: insets.right }]}>
           <Animated.View entering={FadeInDown.duration(ANIMATION_MS)}>
             <ImmersiveContext value>
               <Card style={[layout.row, styles.toast]}>
@@ -67,7 +68,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  position: { position: 'absolute', left: SPACING.screen, right: SPACING.screen },
+  position: { position: 'absolute', marginHorizontal: SPACING.screen },
   toast: {
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
