@@ -7,11 +7,13 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { SPACING, type ColorRole } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface RowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorRole;
+  /** Decoration, which large text hides. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -19,9 +21,10 @@ interface RowProps {
 }
 
 export function Row({ title, subtitle, titleColor, leading, trailing, onPress }: RowProps) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View style={layout.fill}>
         <Text variant="headline" color={titleColor}>
           {title}

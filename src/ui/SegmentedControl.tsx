@@ -5,6 +5,7 @@ import { layout } from './layout';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 // In the dark scheme `surface` is darker than `track`, so it would look like the unselected part.
 const SELECTED_COLORS = {
@@ -21,6 +22,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ label, segments, selectedValue, onSelect }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const selectedColors = SELECTED_COLORS[colors.isDark ? 'dark' : 'light'];
 
   function handleSelect(value: Value) {
@@ -42,6 +44,7 @@ export function SegmentedControl<Value>({ label, segments, selectedValue, onSele
             style={[
               layout.centered,
               styles.segment,
+              hasLargeText ? styles.labelWidth : styles.equalWidth,
               isSelected && { backgroundColor: colors[selectedColors.background] },
             ]}
           >
@@ -62,6 +65,8 @@ export function SegmentedControl<Value>({ label, segments, selectedValue, onSele
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.tile + 3 },
-  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs, borderRadius: RADIUS.tile },
+  segment: { minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs, borderRadius: RADIUS.tile },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
   disabled: { opacity: 0.5 },
 });

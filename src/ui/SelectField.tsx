@@ -9,6 +9,9 @@ import { SPACING } from './theme';
 import { Touchable } from './Touchable';
 import { useIsSmallScreen } from './useIsSmallScreen';
 
+/** A longer value is truncated. React Native ignores `minimumFontScale` and would shrink it to 4 points. */
+const MAX_SHRINKABLE_VALUE_LENGTH = 16;
+
 interface SelectFieldProps {
   label: string;
   valueLabel: string;
@@ -39,7 +42,11 @@ export function SelectField({ label, valueLabel, onPress }: SelectFieldProps) {
           </Text>
           {isSmallScreen && chevron}
         </View>
-        <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
+        <Text
+          variant="headline"
+          numberOfLines={1}
+          adjustsFontSizeToFit={valueLabel.length <= MAX_SHRINKABLE_VALUE_LENGTH}
+        >
           {valueLabel}
         </Text>
       </View>
