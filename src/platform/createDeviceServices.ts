@@ -30,7 +30,8 @@ export async function createDeviceServices(checkoutSettings: CheckoutSettings): 
   return {
     ...audioServices,
     ...createCameraServices(camera),
-    ...(await createSqliteServices(sqlite)),
+    // Android can mount the root again during a transaction. On a shared connection, new writes would join it.
+    ...(await createSqliteServices(sqlite, { useNewConnection: true })),
     clock: SYSTEM_CLOCK,
     fileService: createDeviceFileService({ documentPicker, fileSystem, sharing }),
     purchaseService: createPurchaseService({ ...checkoutSettings, fetch, timer, webBrowser, crypto: cryptoModule }),
