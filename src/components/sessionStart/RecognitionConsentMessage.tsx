@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Globe from 'lucide-react-native/icons/globe';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SideCapabilities } from '../../domain/session/speechCapabilities';
@@ -23,12 +24,15 @@ export function RecognitionConsentMessage({ side, onAvailable, onClose }: Recogn
   const { formatLanguage } = useFormatters();
   const { speechRecognizer } = useServices();
   const allowOnlineRecognition = useAllowOnlineRecognition(onAvailable);
-  const download = useMutation({ mutationFn: (locale: string) => speechRecognizer.downloadModel(locale) });
+  const queryClient = useQueryClient();
+  const mutationKey = ['modelDownload', useId()];
+  const download = useMutation({ mutationKey, mutationFn: (locale: string) => speechRecognizer.downloadModel(locale) });
   const isDownloadable = side.recognitionSupport === 'downloadable';
   const variant = isDownloadable ? 'download' : 'online';
   const language = formatLanguage(side.language);
 
   function downloadModel() {
+    if (queryClient.isMutating({ mutationKey })) return;
     // A callback passed to `mutate` is dropped on unmount, so a download that outlasts the sheet starts no session.
     download.mutate(side.recognitionLocale, { onSuccess: (result) => result === 'installed' && onAvailable() });
   }

@@ -3,8 +3,10 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 
 import { getAccess } from '../../database/sessions';
+import type { SessionRequest } from '../../domain/session/planSession';
 import type { Mode } from '../../domain/session/session';
 import type { StartFailure } from '../../domain/session/sessionLauncher';
+import { checkTapAvailability } from '../../queries/checkTapAvailability';
 import { useDatabaseQuery } from '../../queries/useDatabaseQuery';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
@@ -17,15 +19,19 @@ export type RecoverableFailure = Exclude<StartFailure, { kind: 'upgrade-required
 
 interface StartFailureMessageProps {
   failure: RecoverableFailure;
-  mode: Mode;
+  request: SessionRequest;
   onStart: (mode: Mode) => void;
   onClose: () => void;
 }
 
-export function StartFailureMessage({ failure, mode, onStart, onClose }: StartFailureMessageProps) {
+export function StartFailureMessage({ failure, request, onStart, onClose }: StartFailureMessageProps) {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
+  const { openSystemSettings, deviceLocale } = useServices();
+  const { listId, mode } = request;
   const isPro = useDatabaseQuery(['access'], getAccess).data?.isPro;
+  const { data: canUseTap = true } = useDatabaseQuery(['tapAvailability', listId], (database) =>
+    checkTapAvailability(database, listId, deviceLocale),
+  );
   const tapButtonProps = { label: t('start.useTap'), icon: APPEARANCE_BY_MODE.TAP.icon, onPress: () => onStart('TAP') };
 
   function handleOpenSettings() {
@@ -40,7 +46,7 @@ export function StartFailureMessage({ failure, mode, onStart, onClose }: StartFa
       return (
         <SheetMessage icon={VolumeX} tint="warning" title={t('start.audio.title')} message={t('start.audio.message')}>
           <Button label={t('common.retry')} onPress={() => onStart(mode)} />
-          <Button variant="tonal" {...tapButtonProps} />
+          {canUseTap && <Button variant="tonal" {...tapButtonProps} />}
         </SheetMessage>
       );
     case 'microphone-denied':
@@ -51,7 +57,7 @@ export function StartFailureMessage({ failure, mode, onStart, onClose }: StartFa
           title={t('start.microphone.title')}
           message={t('start.microphone.message', { mode: t(`modes.${mode}.name`) })}
         >
-          <Button {...tapButtonProps} />
+          {canUseTap && <Button {...tapButtonProps} />}
           <Button
             label={t(isPro === false ? 'start.useAmbientPro' : 'start.useAmbient')}
             variant="tonal"

@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import type { SessionRequest } from '../../domain/session/planSession';
 import { useAction } from '../../queries/useAction';
-import { useServices } from '../../services';
 import { Sheet } from '../../ui/Sheet';
 
 import { StartFailureMessage, type RecoverableFailure } from './StartFailureMessage';
+import { useCancellableStart } from './useCancellableStart';
 
 /**
  * Starts a session and opens its screen, or leads the user to what prevents it. Render `failureSheet`.
@@ -14,18 +14,16 @@ import { StartFailureMessage, type RecoverableFailure } from './StartFailureMess
  */
 export function useSessionStart(navigationMethod: 'navigate' | 'replace') {
   const router = useRouter();
-  const { sessionLauncher } = useServices();
+  const startSession = useCancellableStart();
   const [failedStart, setFailedStart] = useState<{ request: SessionRequest; failure: RecoverableFailure } | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
 
   const start = useAction(async (request: SessionRequest) => {
-    const result = await sessionLauncher.startSession(request).catch((error: unknown) => {
-      closeSheet();
-      throw error;
-    });
-    closeSheet();
+    const result = await startSession(request).finally(closeSheet);
     switch (result.kind) {
+      case 'cancelled':
+        return;
       case 'started':
         return router[navigationMethod](`/sessions/${result.sessionId}`);
       case 'upgrade-required':
@@ -43,7 +41,7 @@ export function useSessionStart(navigationMethod: 'navigate' | 'replace') {
       {failedStart && (
         <StartFailureMessage
           failure={failedStart.failure}
-          mode={failedStart.request.mode}
+          request={failedStart.request}
           onStart={(mode) => start.run({ ...failedStart.request, mode })}
           onClose={closeSheet}
         />

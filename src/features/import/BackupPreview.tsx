@@ -40,15 +40,18 @@ export function BackupPreview({ backup, onCancel, onRestored }: BackupPreviewPro
   const query = useDatabaseQuery(['lists'], getAllLists);
   const { header } = backup;
 
+  function openHome() {
+    onRestored();
+    router.dismissTo('/');
+  }
+
   const restoration = useAction(
     async () => {
       await restoreBackup(services.database, backup, setProgress);
       if (header.receipt) await redeemReceipt(services, header.receipt);
       showToast({ message: t('backup.restored') });
-      onRestored();
-      router.dismissTo('/');
     },
-    { repeatPolicy: 'ignore-after-success', failureMessage: t('backup.failed') },
+    { repeatPolicy: 'ignore-after-success', failureMessage: t('backup.failed'), navigate: openHome },
   );
 
   const footer = (

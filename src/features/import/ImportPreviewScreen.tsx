@@ -1,33 +1,29 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListFields } from '../../components/ListFields';
 import { QueryScreen } from '../../components/QueryScreen';
-import { getAllLists, insertList } from '../../database/lists';
-import { addPairs } from '../../database/pairMutations';
+import { getAllLists } from '../../database/lists';
 import type { ImportSource } from '../../domain/import/importSource';
-import { listDraftSchema, MAX_LIST_PAIR_COUNT, type List, type ListDraft } from '../../domain/lists/list';
-import { useAction } from '../../queries/useAction';
+import type { List } from '../../domain/lists/list';
 import { useDatabaseQuery } from '../../queries/useDatabaseQuery';
-import { useServices } from '../../services';
-import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { OptionField } from '../../ui/OptionField';
 import { Screen } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { useShowToast } from '../../ui/Toast';
 
+import { AddPairsButton } from './AddPairsButton';
 import { SideColumnFields } from './ColumnFields';
+import { CreateListButton } from './CreateListButton';
 import { FormatOptions } from './FormatOptions';
 import { PairSample } from './PairSample';
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewNotices } from './PreviewNotices';
 import { SourceCard } from './SourceCard';
 import { useImportPreview } from './useImportPreview';
+import { useNewListForm } from './useNewListForm';
 
 interface ImportPreviewProps {
   source: ImportSource;
@@ -54,23 +50,11 @@ function ImportPreviewForm({
 }: ImportPreviewProps & { lists: List[] }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const showToast = useShowToast();
-  const { database, clock } = useServices();
   const [targetList, setTargetList] = useState(lists.find(({ id }) => id === initialListId));
   const { preview, changeOptions, swapSides, alignSidesWith } = useImportPreview(source, targetList);
-  const { pairs, suggestedName, suggestedLangA, suggestedLangB } = preview;
+  const { pairs } = preview;
   const isSharedList = source.table.cellFormat === 'verbatim';
-
-  const { control, handleSubmit } = useForm<ListDraft>({
-    resolver: valibotResolver(listDraftSchema),
-    values: {
-      name: suggestedName ?? t('import.defaultName'),
-      langA: suggestedLangA,
-      langB: suggestedLangB,
-      direction: 'AB',
-    },
-    resetOptions: { keepDirtyValues: true },
-  });
+  const { control, handleSubmit, swapChosenLanguages } = useNewListForm(preview);
 
   function openSavedList(listId: string) {
     onSaved?.();
@@ -78,25 +62,10 @@ function ImportPreviewForm({
     else router.replace(`/lists/${listId}`);
   }
 
-  const creation = useAction(
-    async (draft: ListDraft) => openSavedList(await insertList(database, { draft, pairs }, clock.getCurrentTime())),
-    {
-      repeatPolicy: 'ignore-after-success',
-    },
-  );
-
-  const addition = useAction(async (listId: string) => {
-    const result = await addPairs(database, listId, pairs, clock.getCurrentTime());
-    if (result.kind === 'list-full')
-      return showToast({ message: t('common.listFull', { limit: MAX_LIST_PAIR_COUNT }) });
-    const existingCount = pairs.length - result.addedCount;
-    const addedMessage = t('import.added', { count: result.addedCount });
-    showToast({
-      message:
-        existingCount > 0 ? `${addedMessage} ${t('import.alreadyInList', { count: existingCount })}` : addedMessage,
-    });
-    openSavedList(listId);
-  });
+  function handleSwap() {
+    swapChosenLanguages();
+    swapSides();
+  }
 
   function selectTargetList(listId: string | undefined) {
     const list = lists.find(({ id }) => id === listId);
@@ -105,13 +74,10 @@ function ImportPreviewForm({
   }
 
   const createLabel = isSharedList ? t('common.save') : t('import.create', { count: pairs.length });
-  const footer = (
-    <Button
-      label={targetList ? t('import.add', { count: pairs.length }) : createLabel}
-      isDisabled={pairs.length === 0}
-      isBusy={creation.isPending || addition.isPending}
-      onPress={targetList ? () => addition.run(targetList.id) : handleSubmit(creation.run)}
-    />
+  const footer = targetList ? (
+    <AddPairsButton listId={targetList.id} pairs={pairs} onSaved={openSavedList} />
+  ) : (
+    <CreateListButton label={createLabel} pairs={pairs} handleSubmit={handleSubmit} onSaved={openSavedList} />
   );
   const counts = t('import.counts', {
     count: preview.rowCount,
@@ -122,7 +88,7 @@ function ImportPreviewForm({
   return (
     <Screen header={<PreviewHeader onCancel={onCancel} />} footer={footer}>
       <SourceCard title={sourceName} subtitle={isSharedList ? t('common.pairs', { count: pairs.length }) : counts} />
-      {!isSharedList && <SideColumnFields preview={preview} onChange={changeOptions} onSwap={swapSides} />}
+      {!isSharedList && <SideColumnFields preview={preview} onChange={changeOptions} onSwap={handleSwap} />}
       <PairSample pairs={pairs} />
       <PreviewNotices preview={preview} />
 

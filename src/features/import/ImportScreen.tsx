@@ -1,11 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { readPastedSource } from '../../domain/import/importSource';
-import { useServices } from '../../services';
 import { Header } from '../../ui/Header';
 import { layout } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -16,9 +13,8 @@ import { useDiscardGuard } from '../../ui/useDiscardGuard';
 import { BackupChooser } from './BackupChooser';
 import { BackupPreview } from './BackupPreview';
 import { ImportPreviewScreen } from './ImportPreviewScreen';
-import { findIncomingFileUrl } from './incomingFiles';
-import { readImportInput, type ImportInput } from './readImportInput';
 import { SourceChooser } from './SourceChooser';
+import { useImportInput } from './useImportInput';
 
 export function ImportScreen() {
   const { t } = useTranslation();
@@ -27,30 +23,18 @@ export function ImportScreen() {
     incomingFileIndex?: string;
     source?: 'backup';
   }>();
-  const { fileService, deserializeDatabase } = useServices();
   const [pastedText, setPastedText] = useState('');
   const { discardSheet, allowLeaving } = useDiscardGuard(pastedText.trim() !== '');
-  const reading = useMutation({ mutationFn: (readInput: () => Promise<ImportInput | null>) => readInput() });
-  const { mutate: startReading, reset: clearInput } = reading;
-  const input: ImportInput | null = reading.isError ? { kind: 'unreadable' } : (reading.data ?? null);
-
-  useEffect(() => {
-    const url = findIncomingFileUrl(incomingFileIndex);
-    if (url) startReading(async () => readImportInput(await fileService.openIncomingUrl(url), deserializeDatabase));
-  }, [incomingFileIndex, startReading, fileService, deserializeDatabase]);
-
-  async function readPickedFile() {
-    const openResult = await fileService.pickFile();
-    return openResult.kind === 'cancelled' ? null : readImportInput(openResult, deserializeDatabase);
-  }
+  const { input, inputKey, isReading, readPickedFile, readText, clearInput } = useImportInput(incomingFileIndex);
 
   function renderStep() {
-    if (reading.isPending) return <ReadingProgress />;
+    if (isReading) return <ReadingProgress />;
     if (input?.kind === 'backup')
-      return <BackupPreview backup={input.backup} onCancel={clearInput} onRestored={allowLeaving} />;
+      return <BackupPreview key={inputKey} backup={input.backup} onCancel={clearInput} onRestored={allowLeaving} />;
     if (input?.kind === 'source') {
       return (
         <ImportPreviewScreen
+          key={inputKey}
           source={input.source}
           sourceName={input.source.fileName ?? t(incomingFileIndex ? 'import.sharedFile' : 'import.pastedText')}
           initialListId={listId}
@@ -59,14 +43,14 @@ export function ImportScreen() {
         />
       );
     }
-    if (source === 'backup') return <BackupChooser failure={input} onPickFile={() => startReading(readPickedFile)} />;
+    if (source === 'backup') return <BackupChooser failure={input} onPickFile={readPickedFile} />;
     return (
       <SourceChooser
         failure={input}
         pastedText={pastedText}
         onChangePastedText={setPastedText}
-        onPickFile={() => startReading(readPickedFile)}
-        onSubmitText={() => startReading(async () => readPastedSource(pastedText))}
+        onPickFile={readPickedFile}
+        onSubmitText={() => readText(pastedText)}
       />
     );
   }

@@ -30,11 +30,16 @@ export function useImportPreview(source: ImportSource, initialList: List | undef
 
   const [state, setState] = useState(() => alignColumns(createState({}), initialList));
 
+  function changeOptions(changes: Partial<ImportOptions>) {
+    const { rowDelimiter, isHtml } = state.overrides;
+    // Another delimiter gives other columns, so it discards the choices that refer to them.
+    const keptOverrides = changes.delimiter ? { rowDelimiter, isHtml } : state.overrides;
+    setState(createState({ ...keptOverrides, ...changes }));
+  }
+
   return {
     preview: state.preview,
-    // Another delimiter gives other columns, so it discards the earlier choices.
-    changeOptions: (changes: Partial<ImportOptions>) =>
-      setState(createState(changes.delimiter ? changes : { ...state.overrides, ...changes })),
+    changeOptions,
     swapSides: () => setState(swapColumns(state)),
     /** Swaps the sides if the source has the languages of `list` in the opposite order. */
     alignSidesWith: (list: List | undefined) => setState(alignColumns(state, list)),

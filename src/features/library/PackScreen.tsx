@@ -49,17 +49,18 @@ function PackPreview({ pack, addedList }: { pack: PackSummary; addedList: List |
     t('common.pairs', { count: pack.pairCount }),
   ];
   const pairs = loadPackPairs(pack);
+  const newList = { draft: createPackListDraft(pack, title), pairs, sourcePackId: pack.id };
 
-  const addition = useAction(
-    async () => {
-      const newList = { draft: createPackListDraft(pack, title), pairs, sourcePackId: pack.id };
-      const listId = await insertList(database, newList, clock.getCurrentTime());
-      router.dismissTo('/');
-      router.push(`/lists/${listId}`);
-      router.push(`/lists/${listId}/practice`);
-    },
-    { repeatPolicy: 'ignore-after-success' },
-  );
+  function openModePicker(listId: string) {
+    router.dismissTo('/');
+    router.push(`/lists/${listId}`);
+    router.push(`/lists/${listId}/practice`);
+  }
+
+  const addition = useAction(() => insertList(database, newList, clock.getCurrentTime()), {
+    repeatPolicy: 'ignore-after-success',
+    navigate: openModePicker,
+  });
 
   const footer = addedList ? (
     <>

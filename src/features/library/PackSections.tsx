@@ -16,7 +16,7 @@ import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 import { APPEARANCE_BY_TOPIC } from './topicAppearance';
 
-interface PacksProps {
+export interface PacksProps {
   packs: PackSummary[];
   /** The user's lists, which show the packs that have been added. */
   lists: List[];

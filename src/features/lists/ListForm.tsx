@@ -38,20 +38,20 @@ export function ListForm<Result>({
     defaultValues: initialDraft,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
-  const save = useAction(
-    async (draft: ListDraft) => {
-      const result = await saveDraft(draft);
-      allowLeaving();
-      onSaved(result);
-    },
-    { repeatPolicy: 'ignore-after-success' },
-  );
+
+  function closeForm(result: Result) {
+    allowLeaving();
+    onSaved(result);
+  }
+
+  const save = useAction(saveDraft, { repeatPolicy: 'ignore-after-success', navigate: closeForm, onRetry: submitForm });
+
+  function submitForm(): void {
+    void handleSubmit(save.run)();
+  }
 
   return (
-    <Screen
-      header={<Header title={title} isModal />}
-      footer={<Button label={submitLabel} onPress={handleSubmit(save.run)} />}
-    >
+    <Screen header={<Header title={title} isModal />} footer={<Button label={submitLabel} onPress={submitForm} />}>
       <ListFields control={control} shouldFocusName={shouldFocusName} />
       <DirectionField control={control} />
       {discardSheet}

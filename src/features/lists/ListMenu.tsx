@@ -27,11 +27,13 @@ export function ListMenu({ list }: { list: List }) {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const closeMenu = () => setIsOpen(false);
 
-  const deletion = useAction(async () => {
-    closeMenu();
-    await deleteList(database, list.id);
-    router.dismissTo('/');
-  });
+  const deletion = useAction(
+    async () => {
+      closeMenu();
+      await deleteList(database, list.id);
+    },
+    { navigate: () => router.dismissTo('/') },
+  );
 
   function openMenu() {
     setIsConfirmingDeletion(false);

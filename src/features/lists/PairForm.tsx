@@ -5,11 +5,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { addPairs, updatePair } from '../../database/pairMutations';
-import { MAX_LIST_PAIR_COUNT, type List } from '../../domain/lists/list';
+import type { List } from '../../domain/lists/list';
 import { MAX_NOTE_LENGTH, pairDraftSchema, type Pair, type PairDraft } from '../../domain/lists/pair';
 import { useAction } from '../../queries/useAction';
-import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { FormTextField } from '../../ui/FormTextField';
@@ -22,10 +20,11 @@ import { useGoBack } from '../../ui/useGoBack';
 
 import { SideField } from './SideField';
 import { useDeletePair } from './useDeletePair';
+import { useStorePair } from './useStorePair';
 
 export function PairForm({ list, pair }: { list: List; pair: Pair | undefined }) {
   const { t } = useTranslation();
-  const { database, clock } = useServices();
+  const storePair = useStorePair(list.id, pair?.id);
   const goBack = useGoBack();
   const [lastSavedDraft, setLastSavedDraft] = useState<PairDraft | null>(null);
   const { control, handleSubmit, formState, reset, setError, setFocus } = useForm<PairDraft>({
@@ -46,23 +45,16 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
     reset();
   }
 
-  /** Returns the reason if `draft` was not stored. */
-  async function storeDraft(draft: PairDraft): Promise<string | null> {
-    const now = clock.getCurrentTime();
-    if (pair) return (await updatePair(database, pair.id, draft, now)) === 'duplicate' ? t('pairForm.duplicate') : null;
-    const result = await addPairs(database, list.id, [draft], now);
-    if (result.kind === 'list-full') return t('common.listFull', { limit: MAX_LIST_PAIR_COUNT });
-    return result.addedCount === 0 ? t('pairForm.duplicate') : null;
-  }
-
   const save = useAction((onSaved: (draft: PairDraft) => void) =>
     handleSubmit(async (draft) => {
-      const message = await storeDraft(draft);
+      const message = await storePair(draft);
       if (message) setError('a', { message });
       else onSaved(draft);
     })(),
   );
   const deletePair = useDeletePair(closeEditor);
+  const saveAndClose = () => (hasJustSaved ? closeEditor() : save.run(closeEditor));
+  const saveAndContinue = () => (hasJustSaved ? setFocus('a') : save.run(startNextPair));
 
   return (
     <Screen
@@ -78,10 +70,8 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
       }
       footer={
         <ButtonRow>
-          {!pair && (
-            <Button label={t('pairForm.saveAndNext')} variant="tonal" onPress={() => save.run(startNextPair)} />
-          )}
-          <Button label={t('common.save')} onPress={() => (hasJustSaved ? closeEditor() : save.run(closeEditor))} />
+          {!pair && <Button label={t('pairForm.saveAndNext')} variant="tonal" onPress={saveAndContinue} />}
+          <Button label={t('common.save')} onPress={saveAndClose} />
         </ButtonRow>
       }
     >
@@ -96,7 +86,7 @@ export function PairForm({ list, pair }: { list: List; pair: Pair | undefined })
         multiline
         returnKeyType="done"
         submitBehavior="submit"
-        onSubmitEditing={() => save.run(pair ? closeEditor : startNextPair)}
+        onSubmitEditing={pair ? saveAndClose : saveAndContinue}
       />
       {hasJustSaved && (
         <Notice

@@ -1,6 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,12 +6,9 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { useSessionStart } from '../../components/sessionStart/useSessionStart';
 import { countDuePairs } from '../../domain/lists/listSummary';
 import { countRemainingSessions, isModeLocked } from '../../domain/purchase/freeTier';
-import { MODES, usesMicrophone, type Mode } from '../../domain/session/session';
-import { createSideContexts } from '../../domain/session/sessionItem';
-import { findUnrecognizedSide, getSpeechCapabilities } from '../../domain/session/speechCapabilities';
-import { CHOICE_COUNT } from '../../domain/session/tapChoices';
-import { useFormatters } from '../../i18n/useFormatters';
+import { MODES } from '../../domain/session/session';
 import { useDatabaseQuery } from '../../queries/useDatabaseQuery';
+import { useEditableSettings } from '../../queries/useEditableSettings';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
@@ -26,6 +21,7 @@ import { ModeCard } from './ModeCard';
 import { findModePickerData, type ModePickerData } from './modePickerData';
 import { SessionOptions } from './SessionOptions';
 import { SpeechNotices } from './SpeechNotices';
+import { useModeSelection } from './useModeSelection';
 
 export function ModePickerScreen() {
   const { listId } = useLocalSearchParams<{ listId: string }>();
@@ -36,43 +32,12 @@ export function ModePickerScreen() {
   return <QueryScreen query={query}>{(data) => <ModePicker {...data} />}</QueryScreen>;
 }
 
-function ModePicker({ list, settings, access, canUseTap }: ModePickerData) {
+function ModePicker(data: ModePickerData) {
   const { t } = useTranslation();
-  const { formatLanguage } = useFormatters();
-  const router = useRouter();
-  const services = useServices();
+  const { list, access, canUseTap } = data;
+  const { settings, changeSettings } = useEditableSettings(data.settings);
+  const { capabilities, selectedMode, selectMode, findDisabledReason } = useModeSelection(data);
   const { startSession, isStarting, failureSheet } = useSessionStart('replace');
-  const [preferredMode, setPreferredMode] = useState(settings.lastMode);
-
-  // The speech engines can take seconds to answer, so the screen does not wait for them. Start checks again.
-  const contextBySide = createSideContexts(list, services.deviceLocale);
-  const { data: capabilities } = useQuery({
-    queryKey: ['speechCapabilities', contextBySide, settings.voiceByLang],
-    queryFn: () => getSpeechCapabilities(services, contextBySide, settings.voiceByLang),
-  });
-  const unrecognizedSide = capabilities && findUnrecognizedSide(capabilities, list.direction);
-
-  function findDisabledReason(mode: Mode): string | null {
-    if (mode === 'TAP' && !canUseTap) {
-      return t(list.pairCount < CHOICE_COUNT ? 'modePicker.tooFewPairs' : 'modePicker.tooFewAnswers', {
-        minimum: CHOICE_COUNT,
-      });
-    }
-    if (usesMicrophone(mode) && unrecognizedSide) {
-      return t('modePicker.noRecognition', { language: formatLanguage(unrecognizedSide.language) });
-    }
-    return null;
-  }
-
-  function selectMode(mode: Mode) {
-    // A locked mode is remembered, so that it is selected after the purchase.
-    setPreferredMode(mode);
-    if (isModeLocked(access, mode)) router.navigate('/upgrade?reason=locked-mode');
-  }
-
-  const selectedMode = [preferredMode, settings.lastMode, ...MODES].find(
-    (mode) => !findDisabledReason(mode) && !isModeLocked(access, mode),
-  );
   const dueCount = countDuePairs(list);
   const length = settings.sessionLength === 'ALL' && dueCount === 0 ? 10 : settings.sessionLength;
 
@@ -127,6 +92,7 @@ function ModePicker({ list, settings, access, canUseTap }: ModePickerData) {
         length={length}
         dueCount={dueCount}
         ambientPause={selectedMode === 'AMBIENT' ? settings.ambientPause : null}
+        onChange={changeSettings}
       />
       {failureSheet}
     </Screen>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SessionLength } from '../../domain/scheduling/selectSessionPairs';
-import { MAX_AMBIENT_PAUSE_SECONDS, MIN_AMBIENT_PAUSE_SECONDS } from '../../domain/settings/settings';
-import { useUpdateSettings } from '../../queries/useUpdateSettings';
+import { MAX_AMBIENT_PAUSE_SECONDS, MIN_AMBIENT_PAUSE_SECONDS, type Settings } from '../../domain/settings/settings';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -14,11 +13,11 @@ interface SessionOptionsProps {
   dueCount: number;
   /** Null unless the mode is Ambient. */
   ambientPause: number | null;
+  onChange: (changes: Partial<Settings>) => void;
 }
 
-export function SessionOptions({ length, dueCount, ambientPause }: SessionOptionsProps) {
+export function SessionOptions({ length, dueCount, ambientPause, onChange }: SessionOptionsProps) {
   const { t } = useTranslation();
-  const updateSettings = useUpdateSettings();
   return (
     <>
       <SectionHeading title={t('modePicker.length')} />
@@ -30,7 +29,7 @@ export function SessionOptions({ length, dueCount, ambientPause }: SessionOption
           { value: 'ALL', label: t('modePicker.allDue', { count: dueCount }), isDisabled: dueCount === 0 },
         ]}
         selectedValue={length}
-        onSelect={(sessionLength) => updateSettings({ sessionLength })}
+        onSelect={(sessionLength) => onChange({ sessionLength })}
       />
       {dueCount === 0 && (
         <Text variant="caption" color="textMuted">
@@ -44,7 +43,7 @@ export function SessionOptions({ length, dueCount, ambientPause }: SessionOption
             valueLabel={t('modePicker.seconds', { seconds: ambientPause })}
             value={ambientPause}
             range={{ min: MIN_AMBIENT_PAUSE_SECONDS, max: MAX_AMBIENT_PAUSE_SECONDS, step: 1 }}
-            onChange={(seconds) => updateSettings({ ambientPause: seconds })}
+            onChange={(seconds) => onChange({ ambientPause: seconds })}
           />
         </RowGroup>
       )}

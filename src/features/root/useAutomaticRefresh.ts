@@ -4,6 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { reloadQueries } from '../../queries/queryClient';
 import { useServices } from '../../services';
 
 /** Reloads every query at local midnight and on each return to the foreground, and completes a pending purchase. */
@@ -20,13 +21,13 @@ export function useAutomaticRefresh(): void {
     function refreshQueries() {
       cancelMidnightRefresh();
       cancelMidnightRefresh = scheduleMidnightRefresh();
-      void queryClient.invalidateQueries();
+      void reloadQueries(queryClient);
     }
 
     async function recheckPurchase() {
       // After a failure the purchase stays pending, so the next return to the foreground checks it again.
       const result = await purchaseFlows.recheckPendingPurchase().catch(() => null);
-      if (result?.kind === 'purchased') await queryClient.invalidateQueries();
+      if (result?.kind === 'purchased') await reloadQueries(queryClient);
     }
 
     let cancelMidnightRefresh = scheduleMidnightRefresh();

@@ -5,6 +5,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import type { LiveSession } from '../../domain/session/liveSession';
 import { hasEnded } from '../../domain/session/session';
+import { reloadQueries } from '../../queries/queryClient';
 import { DATABASE_QUERY_KEY } from '../../queries/useDatabaseQuery';
 import { useServices } from '../../services';
 import { ImmersiveContext } from '../../ui/theme';
@@ -31,7 +32,7 @@ function LiveSessionScreen({ session }: { session: LiveSession }) {
   useEffect(() => () => void session.engine.dispose(), [session]);
 
   useEffect(() => {
-    if (!isRunning) void queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+    if (!isRunning) void reloadQueries(queryClient, [DATABASE_QUERY_KEY]);
   }, [isRunning, snapshot.state, queryClient]);
 
   if (hasEnded(snapshot.state) || !item) return <SummaryScreen sessionId={session.id} />;

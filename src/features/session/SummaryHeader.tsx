@@ -18,7 +18,8 @@ import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 const MIN_GOOD_ACCURACY = 0.6;
 
 function classifyOutcome({ state, mode, itemCount, correctCount }: Session) {
-  if (state === 'ABORTED') return 'stopped';
+  // The stored state is still RUNNING or PAUSED if the final write failed.
+  if (state !== 'DONE') return 'stopped';
   if (!isGradedMode(mode)) return 'heard';
   if (correctCount === itemCount) return 'perfect';
   return correctCount / itemCount >= MIN_GOOD_ACCURACY ? 'good' : 'poor';

@@ -32,13 +32,15 @@ export function DataSection() {
     { failureMessage: t('errors.share') },
   );
 
-  const deletion = useAction(async () => {
-    closeConfirmation();
-    await deleteAllData(database, clock.getCurrentTime());
-    await reminderScheduler.cancelReminder();
-    fileService.deleteSharedFiles();
-    router.dismissTo('/');
-  });
+  const deletion = useAction(
+    async () => {
+      closeConfirmation();
+      await deleteAllData(database, clock.getCurrentTime());
+      await reminderScheduler.cancelReminder();
+      fileService.deleteSharedFiles();
+    },
+    { navigate: () => router.dismissTo('/') },
+  );
 
   return (
     <>

@@ -30,6 +30,19 @@ export function ReminderSection({ reminderTime }: { reminderTime: TimeOfDay | nu
   const formatTime = ({ hour, minute }: TimeOfDay) =>
     t('settings.reminder.timeValue', { time: new Date(2000, 0, 1, hour, minute) });
 
+  /** The transaction keeps the setting and the scheduled notification consistent if either change fails. */
+  function saveReminder(time: TimeOfDay | null) {
+    return database.transaction().execute(async (transaction) => {
+      await updateSettings(transaction, { reminderTime: time });
+      if (time === null) return reminderScheduler.cancelReminder();
+      return reminderScheduler.scheduleDailyReminder({
+        ...time,
+        title: t('settings.reminder.notificationTitle'),
+        body: t('settings.reminder.notificationBody'),
+      });
+    });
+  }
+
   const scheduling = useAction(async (time: TimeOfDay) => {
     setIsPickerOpen(false);
     if (!(await reminderScheduler.requestPermission(title))) {
@@ -39,18 +52,9 @@ export function ReminderSection({ reminderTime }: { reminderTime: TimeOfDay | nu
       });
       return;
     }
-    await reminderScheduler.scheduleDailyReminder({
-      ...time,
-      title: t('settings.reminder.notificationTitle'),
-      body: t('settings.reminder.notificationBody'),
-    });
-    await updateSettings(database, { reminderTime: time });
+    await saveReminder(time);
   });
-
-  const cancellation = useAction(async () => {
-    await reminderScheduler.cancelReminder();
-    await updateSettings(database, { reminderTime: null });
-  });
+  const cancellation = useAction(() => saveReminder(null));
 
   return (
     <>

@@ -37,7 +37,7 @@ export function SettingsScreen() {
       {({ settings, lists, entitlement }) => (
         <Screen header={<Header />}>
           <ScreenTitle title={t('common.settings')} />
-          <SpeechSection settings={settings} />
+          <SpeechSection storedSettings={settings} />
           <VoiceSection voiceByLang={settings.voiceByLang} lists={lists} />
           <ReminderSection reminderTime={settings.reminderTime} />
           <DataSection />

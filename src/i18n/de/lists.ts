@@ -38,6 +38,7 @@ export const LISTS_MESSAGES = {
     mastered: '{{percent}}\u202F% gelernt',
     box: 'Fach {{box}} von {{maxBox}}',
     pairDeleted: 'Paar gelöscht',
+    undoWithoutList: 'Das Paar lässt sich nicht zurückholen, weil seine Liste gelöscht wurde.',
     legend: {
       mastered: '{{count, number}} gelernt',
       learning: '{{count, number}} in Übung',

@@ -38,6 +38,7 @@ export const LISTS_MESSAGES = {
     mastered: '{{percent}}% mastered',
     box: 'Box {{box}} of {{maxBox}}',
     pairDeleted: 'Pair deleted',
+    undoWithoutList: 'The pair can’t come back, because its list has been deleted.',
     legend: {
       mastered: '{{count, number}} mastered',
       learning: '{{count, number}} learning',
