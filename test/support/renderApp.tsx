@@ -1,10 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppRoot } from '../../src/launch/AppRoot';
 
 /** A query can start another once React has rendered its result. No screen has a longer chain than this. */
 const MAX_QUERY_CHAIN_LENGTH = 5;
+
+const commitListeners = new Set();
+
+afterEach(() => commitListeners.clear());
 
 /** Runs the pending promises, query notifications and renders. */
 export async function flushUpdates() {
@@ -18,7 +23,9 @@ export async function renderApp(device, initialUrl = '/', deviceLocales = ['en-G
   function AppWrapper({ children }) {
     return (
       <AppRoot createServices={async () => device.services} deviceLocales={deviceLocales}>
-        {children}
+        <Profiler id="app" onRender={() => commitListeners.forEach((listener) => listener())}>
+          {children}
+        </Profiler>
       </AppRoot>
     );
   }
@@ -38,15 +45,18 @@ export async function pressControl(role, name) {
 
 export const pressButton = (name) => pressControl('button', name);
 
-/** Presses twice before the app can react to the first press. */
-export async function doublePressButton(name) {
+/** Sends an accessibility click. Unlike `fireEvent.press`, it ignores `pointerEvents` and does not wait for a render. */
+export function clickButton(name) {
   const button = screen.getByRole('button', { name });
-  const pressEvent = { nativeEvent: {}, currentTarget: button, target: button };
-  await act(() => {
-    button.props.onClick(pressEvent);
-    button.props.onClick(pressEvent);
+  button.props.onClick({ nativeEvent: {}, currentTarget: button, target: button });
+}
+
+/** Presses twice before the app can react to the first press. */
+export function doublePressButton(name) {
+  return simulateEvent(() => {
+    clickButton(name);
+    clickButton(name);
   });
-  await flushUpdates();
 }
 
 export async function enterText(label, text) {
@@ -66,3 +76,12 @@ export async function simulateEvent(emitEvent) {
 }
 
 export const advanceTime = (device, durationMs) => simulateEvent(() => device.timer.advanceTime(durationMs));
+
+/** Returns a function that tells whether any render since this call has shown `text`, however briefly. */
+export function watchForText(text) {
+  let wasShown = false;
+  commitListeners.add(() => {
+    wasShown ||= screen.queryAllByText(text, { includeHiddenElements: true }).length > 0;
+  });
+  return () => wasShown;
+}
