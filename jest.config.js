@@ -20,6 +20,8 @@ const transformIgnorePatterns = [
   '/node_modules/react-native-(reanimated|worklets)/plugin/',
 ];
 
+const setupFilesAfterEnv = ['<rootDir>/test/failOnConsoleOutput.ts'];
+
 // A zone with daylight saving time, so that local and UTC dates differ.
 process.env.TZ = 'Europe/Berlin';
 
@@ -27,6 +29,7 @@ process.env.TZ = 'Europe/Berlin';
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/src/{domain,database}/**/*.test.ts', '<rootDir>/test/{integration,config}/**/*.test.ts'],
+  setupFilesAfterEnv,
   transformIgnorePatterns,
 };
 
@@ -40,6 +43,7 @@ function createPlatformProject(platform) {
       '<rootDir>/test/{acceptance,screens}/**/*.test.{ts,tsx}',
     ],
     setupFiles: ['<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv,
     // lucide-react-native resolves to .mjs, which the preset does not transform.
     transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,
@@ -48,5 +52,6 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000, // The first renderRouter call transforms the whole app when the cache is cold.
+  workerIdleMemoryLimit: '1GB', // Each test file that renders the app loads it again.
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
 };
