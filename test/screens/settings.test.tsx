@@ -18,7 +18,7 @@ beforeEach(async () => {
   await renderApp(device, '/settings');
 });
 
-const getSwitch = (name) => screen.getByRole('switch', { name });
+const getSwitchValue = (label) => screen.getByLabelText(label).props[Platform.select({ ios: 'value', android: 'on' })];
 
 describe('the speech rate', () => {
   test('applies to the voice test', async () => {
@@ -74,7 +74,7 @@ describe('a voice', () => {
 
 describe('online recognition', () => {
   test('is off by default', () => {
-    expect(getSwitch('Online recognition')).not.toBeChecked();
+    expect(getSwitchValue('Online recognition')).toBe(false);
   });
 
   test('can be allowed', async () => {
@@ -96,13 +96,13 @@ describe('online recognition', () => {
 
     await setSwitch('Online recognition', true);
 
-    expect(getSwitch('Online recognition')).not.toBeChecked();
+    expect(getSwitchValue('Online recognition')).toBe(false);
   });
 });
 
 describe('the reminder', () => {
   test('is off by default', () => {
-    expect(getSwitch('Daily reminder')).not.toBeChecked();
+    expect(getSwitchValue('Daily reminder')).toBe(false);
   });
 
   test('is rescheduled for a chosen time', async () => {
@@ -142,7 +142,7 @@ describe('the reminder', () => {
 
     await setSwitch('Daily reminder', true);
 
-    expect(getSwitch('Daily reminder')).not.toBeChecked();
+    expect(getSwitchValue('Daily reminder')).toBe(false);
   });
 });
 

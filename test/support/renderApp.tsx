@@ -64,8 +64,9 @@ export async function enterText(label, text) {
   await flushUpdates();
 }
 
+/** Testing Library does not know Android's native switch, so it cannot find a switch by role. */
 export async function setSwitch(name, value) {
-  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  await fireEvent(screen.getByLabelText(name), 'valueChange', value);
   await flushUpdates();
 }
 
