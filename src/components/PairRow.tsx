@@ -9,6 +9,7 @@ import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { SPACING, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useHasLargeText } from '../ui/useHasLargeText';
 
 import { CardText } from './CardText';
 
@@ -28,6 +29,7 @@ interface PairRowProps {
 export function PairRow({ title, subtitle, remark, onListen, onPress, children }: PairRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   // A pressable row opens the whole text, so it can be shortened.
   const maxLineCount = onPress && MAX_PRESSABLE_LINE_COUNT;
   const texts = (
@@ -53,7 +55,7 @@ export function PairRow({ title, subtitle, remark, onListen, onPress, children }
           {texts}
         </Touchable>
       ) : (
-        <View style={styles.texts}>{texts}</View>
+        <View style={[styles.texts, hasLargeText && styles.fullWidth]}>{texts}</View>
       )}
       {children}
       <IconButton
@@ -68,7 +70,7 @@ export function PairRow({ title, subtitle, remark, onListen, onPress, children }
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, paddingRight: SPACING.xs },
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.xs, paddingRight: SPACING.xs },
   texts: {
     flex: 1,
     alignItems: 'flex-start',
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.md,
   },
+  fullWidth: { minWidth: '100%' },
   text: { maxWidth: '100%' },
   // Tall enough for the marks of Arabic, Thai and the Indic scripts.
   subtitle: { lineHeight: 22 },

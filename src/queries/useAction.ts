@@ -44,6 +44,8 @@ export function useAction<Input = void, Result = void>(
   const { mutateAsync, isPending, variables } = useMutation({
     mutationFn: performAction,
     onSuccess(result) {
+      // The lock ends with the write. During the reload, a call is a new action and not a double tap.
+      isLockedRef.current = repeatPolicy === 'ignore-after-success';
       if (navigation.isFocused()) navigate?.(result);
     },
     onSettled: () => reloadQueries(queryClient, [DATABASE_QUERY_KEY]),
@@ -55,7 +57,6 @@ export function useAction<Input = void, Result = void>(
     cancelRetry();
     try {
       await mutateAsync(input);
-      isLockedRef.current = repeatPolicy === 'ignore-after-success';
     } catch {
       isLockedRef.current = false;
       offerRetry(failureMessage, onRetry ?? (() => void runAction(input)));

@@ -8,16 +8,14 @@ import { useShowToast } from '../ui/Toast';
 export function useRetryToast() {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const retryRef = useRef<() => void>(null);
-
-  const cancelRetry = useCallback(() => {
-    retryRef.current = null;
-  }, []);
+  const abortControllerRef = useRef<AbortController>(null);
+  const cancelRetry = useCallback(() => abortControllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => cancelRetry, [cancelRetry]));
 
   function offerRetry(message: string, retry: () => void) {
-    retryRef.current = retry;
-    showToast({ message, action: { label: t('common.retry'), onPress: () => retryRef.current?.() } });
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    showToast({ message, action: { label: t('common.retry'), onPress: retry }, signal });
   }
 
   return { offerRetry, cancelRetry };

@@ -19,6 +19,8 @@ const FOOTER_CLEARANCE = 76;
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Hides the toast when it is aborted. */
+  signal?: AbortSignal;
 }
 
 const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
@@ -37,8 +39,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    const timeoutId = setTimeout(() => setToast(null), toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
+    const hideToast = () => setToast((currentToast) => (currentToast === toast ? null : currentToast));
+    const timeoutId = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    toast.signal?.addEventListener('abort', hideToast);
+    return () => {
+      clearTimeout(timeoutId);
+      toast.signal?.removeEventListener('abort', hideToast);
+    };
   }, [toast]);
 
   function runAction() {

@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -14,6 +14,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean) {
   const { t } = useTranslation();
   const [isLeaving, setIsLeaving] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
+  const hasDiscardedRef = useRef(false);
   const disablePrevention = usePreventRemove(hasUnsavedInput && !isLeaving, (navigation) => {
     Keyboard.dismiss();
     setBlockedNavigation(navigation);
@@ -27,6 +28,9 @@ export function useDiscardGuard(hasUnsavedInput: boolean) {
   const closeSheet = () => setBlockedNavigation(null);
 
   function discardInput() {
+    // A double tap would repeat the navigation twice.
+    if (hasDiscardedRef.current) return;
+    hasDiscardedRef.current = true;
     setIsLeaving(true);
     closeSheet();
     blockedNavigation?.repeat();

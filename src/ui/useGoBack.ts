@@ -6,7 +6,8 @@ export function useGoBack(): () => void {
   const router = useRouter();
   return () => {
     if (!navigation.isFocused()) return;
-    if (navigation.canGoBack()) navigation.goBack();
+    // Navigation is queued, so both taps of a double tap can get here. With `target`, only this screen is removed.
+    if (navigation.canGoBack()) navigation.dispatch({ type: 'GO_BACK', target: navigation.getState()?.key });
     else router.replace('/');
   };
 }

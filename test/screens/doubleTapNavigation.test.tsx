@@ -1,10 +1,10 @@
-import { doublePressButton, pressButton, renderApp } from '../support/renderApp';
+import { doublePressButton, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { insertAnimalList } from '../support/sampleData';
 import { createTestDevice } from '../support/testDevice';
 
 import { getButton, getHeading } from './support/elements';
 import { pressAndroidBack } from './support/systemEvents';
-import { openAnimalList, startSession } from './support/userFlows';
+import { enterSides, openAnimalList, openModePicker, startSession } from './support/userFlows';
 
 let device;
 
@@ -67,6 +67,35 @@ describe('a double tap opens one screen for', () => {
 });
 
 describe('a double tap closes one screen for', () => {
+  test('Close', async () => {
+    await openModePicker(device);
+
+    await doublePressButton('Close');
+
+    expect(getButton('Start practice')).toBeOnTheScreen();
+  });
+
+  test('Discard', async () => {
+    await openAnimalList(device);
+    await pressButton('Add pair');
+    await enterSides('Maus', 'mouse');
+    await pressAndroidBack();
+
+    await doublePressButton('Discard');
+
+    expect(getButton('Start practice')).toBeOnTheScreen();
+  });
+
+  test('Continue after a purchase', async () => {
+    await openModePicker(device);
+    await pressControl('radio', /^Ambient/);
+    await pressButton(/^Buy Pro/);
+
+    await doublePressButton('Continue');
+
+    expect(getButton('Start')).toBeOnTheScreen();
+  });
+
   test('Stop', async () => {
     await startSession(device, /^Active/);
 

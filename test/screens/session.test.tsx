@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, simulateEvent } from '../support/renderApp';
-import { selectPair, selectRows, storeProReceipt } from '../support/sampleData';
+import { insertList } from '../../src/database/lists';
+import { START_TIME } from '../support/manualTimer';
+import { advanceTime, pressButton, renderApp, simulateEvent } from '../support/renderApp';
+import { ANIMAL_LIST, selectPair, selectRows, storeProReceipt } from '../support/sampleData';
 import { createTestDevice } from '../support/testDevice';
 
 import { getHeading } from './support/elements';
@@ -107,6 +109,17 @@ describe('Active', () => {
 
     expect(screen.getByText('Listening')).toBeOnTheScreen();
   });
+});
+
+test('part of an answer is wrong if side A has no language while side B has the phone’s', async () => {
+  const draft = { ...ANIMAL_LIST, langA: null };
+  const pairs = [{ a: 'ADT', b: 'admission, discharge, transfer', note: null }];
+  await renderApp(device, `/lists/${await insertList(device.database, { draft, pairs }, START_TIME)}/practice`);
+  await pressButton('Start');
+
+  await sayAnswer('transfer');
+
+  expect(await selectRows(device.database, 'attempt')).toMatchObject([{ result: 'WRONG' }]);
 });
 
 describe('Tap', () => {

@@ -61,6 +61,12 @@ describe('limits', () => {
 
     expect(await readFileSource(bytes)).toEqual({ kind: 'backup' });
   });
+
+  test('a backup with a damaged start is corrupt, not comma-separated text', async () => {
+    const bytes = Buffer.from('XXformat":"pairs-backup","version":1}\n');
+
+    expect(await readFileSource(bytes)).toEqual({ kind: 'corrupt' });
+  });
 });
 
 describe('share file', () => {

@@ -19,7 +19,7 @@ const FORMAT_SEARCH_LENGTH = 1000;
 const NON_LF_LINE_END_PATTERN = /\r\n?/g;
 const CODE_FENCE_LINE_PATTERN = /^```\w*$/gm;
 const JSON_START_PATTERN = /^\s*(?:\[\s*)?\{\s*(?:"|\}\s*$|$)/;
-const SHARE_FORMAT_FIELD_PATTERN = /"format": ?"pairs-share"/;
+const APP_FORMAT_FIELD_PATTERN = /format": ?"pairs-(?:share|backup)"/;
 const DOCUMENT_START_PATTERN = /^\s*(?:<\?xml |<!doctype html>\s*<|\{\\rtf)/i;
 
 /** Input that has been read, from which `buildImportPreview` makes a preview for any options. */
@@ -77,8 +77,8 @@ function readText(rawText: string, fileName: string | null): ReadSourceResult {
   if (rawText.includes('\0')) return { kind: 'unsupported-encoding' };
   const text = normalizeText(rawText);
   if (DOCUMENT_START_PATTERN.test(text) || text.startsWith(BACKUP_SIGNATURE)) return { kind: 'unsupported-format' };
-  // A share file with a damaged start must not be read as comma-separated text.
-  const isJson = JSON_START_PATTERN.test(text) || SHARE_FORMAT_FIELD_PATTERN.test(text.slice(0, FORMAT_SEARCH_LENGTH));
+  // A share file or backup with a damaged start must not be read as comma-separated text.
+  const isJson = JSON_START_PATTERN.test(text) || APP_FORMAT_FIELD_PATTERN.test(text.slice(0, FORMAT_SEARCH_LENGTH));
   if (!isJson) return createSource(readTextTable(text, {}), text, fileName);
 
   const result = parseShareFile(text);

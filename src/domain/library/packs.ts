@@ -2,6 +2,7 @@ import type { LanguageCode } from '../languages/languages';
 import { findLanguageCode } from '../languages/languageTags';
 import { isTranslationList, type ListDraft } from '../lists/list';
 import type { PairDraft } from '../lists/pair';
+import { normalizeSearchText } from '../lists/searchText';
 
 import { loadQuestionFile, loadTermFile } from './contentFiles';
 import {
@@ -100,4 +101,10 @@ function loadSubjectPairs({ topicId, langA }: PackSummary): PairDraft[] {
   const questions = loadQuestionFile(langA)[topicId];
   if (!questions) throw new Error(`question file "${langA}" has no topic "${topicId}"`);
   return questions.map(({ question, answer }) => ({ a: question, b: answer, note: null }));
+}
+
+/** Returns the normalized text in which a search looks for `pack`: its translated `titles` and its terms. */
+export function createPackSearchText(pack: PackSummary, titles: string[]): string {
+  const terms = loadPackPairs(pack).flatMap(({ a, b }) => [a, b]);
+  return normalizeSearchText([...titles, ...terms].join('\n'));
 }

@@ -39,7 +39,7 @@ describe('buyPro', () => {
     ['failed', { kind: 'declined', reason: 'Your card has insufficient funds.' }],
     ['cancelled', { kind: 'cancelled' }],
     ['expired', { kind: 'cancelled' }],
-    ['processing', { kind: 'processing' }],
+    ['processing', { kind: 'processing', reference: FIRST_REFERENCE }],
     ['refunded', { kind: 'refunded' }],
     ['replyLost', { kind: 'unreachable' }],
     ['unreachable', { kind: 'unreachable' }],

@@ -26,7 +26,7 @@ export function createPurchaseFlows(dependencies: PurchaseDependencies): Purchas
   let runningPurchase: Promise<BuyResult> | null = null;
   let startedPurchaseCount = 0;
 
-  async function applyBuyResponse(response: BuyResponse): Promise<BuyResult> {
+  async function applyBuyResponse(reference: string, response: BuyResponse): Promise<BuyResult> {
     switch (response.kind) {
       case 'paid':
         return redeemReceipt(dependencies, response.receipt);
@@ -38,12 +38,14 @@ export function createPurchaseFlows(dependencies: PurchaseDependencies): Purchas
       case 'expired':
       case 'unknownReference':
         return { kind: 'cancelled' };
+      case 'processing':
+        return { kind: 'processing', reference };
       default:
         return response;
     }
   }
 
-  async function applyRestoreResponse(response: RestoreResponse): Promise<LookupResult> {
+  async function applyRestoreResponse(reference: string, response: RestoreResponse): Promise<LookupResult> {
     switch (response.kind) {
       case 'paid':
         return redeemReceipt(dependencies, response.receipt);
@@ -52,6 +54,8 @@ export function createPurchaseFlows(dependencies: PurchaseDependencies): Purchas
         return { kind: 'unpaid' };
       case 'failed':
         return { kind: 'declined', reason: response.reason };
+      case 'processing':
+        return { kind: 'processing', reference };
       default:
         return response;
     }
@@ -62,7 +66,7 @@ export function createPurchaseFlows(dependencies: PurchaseDependencies): Purchas
     await purchaseStore.updateEntitlement({ pendingReference: reference });
     const response = await purchaseService.buyPro(reference);
     if (isClosed(response)) await purchaseStore.updateEntitlement({ pendingReference: null });
-    return applyBuyResponse(response);
+    return applyBuyResponse(reference, response);
   }
 
   async function runPurchase(): Promise<BuyResult> {
@@ -74,7 +78,7 @@ export function createPurchaseFlows(dependencies: PurchaseDependencies): Purchas
     const response = await purchaseService.restorePro(pendingReference);
     if (isClosed(response)) return runCheckout(purchaseService.createReference());
     if (response.kind === 'open' || response.kind === 'unknownReference') return runCheckout(pendingReference);
-    return applyBuyResponse(response);
+    return applyBuyResponse(pendingReference, response);
   }
 
   return {
@@ -88,7 +92,7 @@ export function createPurchaseFlows(dependencies: PurchaseDependencies): Purchas
     async restorePro(typedReference) {
       const reference = parseReference(typedReference);
       if (reference === null) return { kind: 'malformedReference' };
-      return applyRestoreResponse(await purchaseService.restorePro(reference));
+      return applyRestoreResponse(reference, await purchaseService.restorePro(reference));
     },
 
     async recheckPendingPurchase() {
@@ -102,7 +106,7 @@ export function createPurchaseFlows(dependencies: PurchaseDependencies): Purchas
       // A purchase that started during the request now owns the pending reference.
       const isStale = startedPurchaseCount !== initialPurchaseCount;
       if (isAbandoned && !isStale) await purchaseStore.updateEntitlement({ pendingReference: null });
-      return applyRestoreResponse(response);
+      return applyRestoreResponse(pendingReference, response);
     },
   };
 }

@@ -10,7 +10,7 @@ type PaymentResult =
   | RequestFailure
   | { kind: 'declined'; reason: string }
   // A delayed payment method has not settled yet.
-  | { kind: 'processing' }
+  | { kind: 'processing'; reference: string }
   | { kind: 'refunded' };
 
 export type BuyResult = PaymentResult | { kind: 'cancelled' } | { kind: 'browserUnavailable' };

@@ -1,3 +1,4 @@
+import { findLanguageCode } from '../languages/languageTags';
 import { isTranslationList, type Direction, type List } from '../lists/list';
 import type { Pair } from '../lists/pair';
 
@@ -38,7 +39,8 @@ export function getOppositeSide(side: SideKey): SideKey {
 
 /** A side with "Other/none" uses `deviceLocale`. */
 export function createSideContexts(list: ListLanguages, deviceLocale: string): Deck['contextBySide'] {
-  const isTranslation = isTranslationList(list);
+  const deviceLanguage = findLanguageCode(deviceLocale);
+  const isTranslation = isTranslationList({ langA: list.langA ?? deviceLanguage, langB: list.langB ?? deviceLanguage });
   return {
     a: { language: list.langA ?? deviceLocale, isTranslation },
     b: { language: list.langB ?? deviceLocale, isTranslation },

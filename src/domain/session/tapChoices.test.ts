@@ -7,7 +7,7 @@ const getMaxRandom = () => 0.999;
 
 function createDeck(rows) {
   const pairs = rows.map((row) => row.split('=')).map(([a, b]) => ({ a, b }));
-  return { pairs, contextBySide: createSideContexts({ langA: 'de', langB: 'en' }) };
+  return { pairs, contextBySide: createSideContexts({ langA: 'de', langB: 'en' }, 'en-GB') };
 }
 
 function createFirstChoices(rows, { answerSide = 'b', random = getMaxRandom } = {}) {

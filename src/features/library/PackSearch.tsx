@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { loadPackPairs, type PackSummary } from '../../domain/library/packs';
+import { createPackSearchText, type PackSummary } from '../../domain/library/packs';
 import { normalizeSearchText } from '../../domain/lists/searchText';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -16,8 +16,7 @@ export function PackSearch({ packs, lists, onClose }: PacksProps & { onClose: ()
   const [searchQuery, setSearchQuery] = useState('');
 
   function createSearchText(pack: PackSummary): string {
-    const terms = loadPackPairs(pack).flatMap(({ a, b }) => [a, b]);
-    return normalizeSearchText([t(`topics.${pack.topicId}`), t(`library.groups.${pack.group}`), ...terms].join('\n'));
+    return createPackSearchText(pack, [t(`topics.${pack.topicId}`), t(`library.groups.${pack.group}`)]);
   }
 
   // Built once: the languages, and so `packs`, cannot change while the search is open.

@@ -22,6 +22,12 @@ interface SwipeablePairRowProps {
   onDelete: () => void;
 }
 
+function resetSwipeable(swipeable: SwipeableMethods | null) {
+  swipeable?.reset();
+  // `reset` leaves Swipeable's tap gesture enabled, which on a phone cancels every press on the row.
+  swipeable?.close();
+}
+
 /** A tap opens the Pair editor, which offers both swipe actions without the gesture. */
 export function SwipeablePairRow({ pair, onListen, onEdit, onDelete }: SwipeablePairRowProps) {
   const { t } = useTranslation();
@@ -29,10 +35,14 @@ export function SwipeablePairRow({ pair, onListen, onEdit, onDelete }: Swipeable
   // The list recycles this component for other pairs, so the state names the pair that was swiped.
   const [swipedPairId, setSwipedPairId] = useState<string | null>(null);
   const isSwiped = swipedPairId === pair.id;
-  useEffect(() => swipeableRef.current?.reset(), [pair.id]);
+  const isRecycledWhileOpen = swipedPairId !== null && !isSwiped;
+
+  useEffect(() => {
+    if (isRecycledWhileOpen) resetSwipeable(swipeableRef.current);
+  }, [isRecycledWhileOpen]);
 
   function runSwipeAction(action: () => void) {
-    swipeableRef.current?.reset();
+    resetSwipeable(swipeableRef.current);
     setSwipedPairId(null);
     action();
   }

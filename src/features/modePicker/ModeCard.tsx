@@ -14,6 +14,7 @@ import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 interface ModeCardProps {
   mode: Mode;
@@ -27,6 +28,7 @@ interface ModeCardProps {
 export function ModeCard({ mode, isSelected, isLocked, disabledReason, onPress }: ModeCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { icon, tint } = APPEARANCE_BY_MODE[mode];
   const isDisabled = disabledReason !== null;
 
@@ -43,7 +45,7 @@ export function ModeCard({ mode, isSelected, isLocked, disabledReason, onPress }
       onPress={handlePress}
       style={[useCardStyle(), styles.card, { borderColor: isSelected ? colors.primary : colors.surface }]}
     >
-      <IconTile icon={icon} tint={isDisabled ? null : tint} />
+      {!hasLargeText && <IconTile icon={icon} tint={isDisabled ? null : tint} />}
       <View style={layout.fill}>
         <Text variant="headline" color={isDisabled ? 'textMuted' : 'text'}>
           {t(`modes.${mode}.name`)}

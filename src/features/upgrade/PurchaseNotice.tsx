@@ -19,9 +19,15 @@ export function PurchaseNotice({ result }: { result: BuyResult | RestoreResult }
           message={t('upgrade.results.invalidReceipt', { reference: formatReference(result.reference) })}
         />
       );
-    case 'cancelled':
     case 'processing':
-      return <Notice tint="primary" message={t(`upgrade.results.${result.kind}`)} />;
+      return (
+        <Notice
+          tint="primary"
+          message={t('upgrade.results.processing', { reference: formatReference(result.reference) })}
+        />
+      );
+    case 'cancelled':
+      return <Notice tint="primary" message={t('upgrade.results.cancelled')} />;
     default:
       return <Notice tint="error" message={t(`upgrade.results.${result.kind}`)} />;
   }

@@ -89,7 +89,8 @@ export const SETTINGS_MESSAGES = {
       declined: 'Zahlung abgelehnt',
       refused: 'Das hat nicht geklappt',
       cancelled: 'Die Zahlung wurde nicht abgeschlossen, dir wurde nichts berechnet.',
-      processing: 'Deine Zahlung wird bearbeitet. Pro schaltet sich frei, sobald sie eingegangen ist.',
+      processing:
+        'Deine Zahlung wird bearbeitet. Pro schaltet sich frei, sobald sie eingegangen ist. Deine Referenz: {{reference}}.',
       refunded: 'Dieser Kauf wurde erstattet und schaltet Pro nicht mehr frei.',
       unpaid: 'Dieser Kauf wurde nie bezahlt. Prüfe die Referenz.',
       invalidReceipt:

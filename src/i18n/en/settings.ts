@@ -87,7 +87,8 @@ export const SETTINGS_MESSAGES = {
       declined: 'Payment declined',
       refused: 'That didn’t go through',
       cancelled: 'The payment wasn’t finished, so you haven’t been charged.',
-      processing: 'Your payment is being processed. Pro unlocks by itself once it has arrived.',
+      processing:
+        'Your payment is being processed. Pro unlocks by itself once it has arrived. Your reference is {{reference}}.',
       refunded: 'This purchase was refunded, so it no longer unlocks Pro.',
       unpaid: 'This purchase was never paid for. Check the reference.',
       invalidReceipt:
