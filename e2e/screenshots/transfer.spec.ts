@@ -1,3 +1,5 @@
+import { rm, writeFile } from 'node:fs/promises';
+
 import { zipSync } from 'fflate';
 
 import { encodeQrPayload } from '../../src/domain/share/qrPayload';
@@ -58,6 +60,21 @@ test('the import errors', async ({ app, t }) => {
     await app.chooseFile('input', content);
     await app.captureState(`import-error-${errorKind}`, t(`importErrors.${errorKind}.title`));
   }
+});
+
+test('the errors of opening a file', async ({ app, t, page }, testInfo) => {
+  // Playwright sends a buffer of this size only as a file.
+  const packagePath = testInfo.outputPath('deck.apkg');
+  await writeFile(packagePath, Buffer.alloc(150_000_001));
+  await app.pressButton(t('home.import'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.pressButton(t('import.pickFile'));
+  await (await fileChooser).setFiles(packagePath);
+  await app.captureState('import-error-package-too-large', t('importErrors.package-too-large.title'));
+  await rm(packagePath);
+  await page.evaluate(() => void (File.prototype.bytes = () => Promise.reject(new Error('simulated read error'))));
+  await app.chooseFile('input', 'Hund,dog');
+  await app.captureState('import-error-unreadable', t('importErrors.unreadable.title'));
 });
 
 test('restoring a backup', async ({ app, t }) => {
