@@ -4,7 +4,7 @@ import { LARGE_LIST, WARD_LIST } from '../support/sampleLists';
 
 test('the list form', async ({ app, t }) => {
   await app.pressButton(t('home.newList'));
-  await app.captureState('list-form-empty', t('listForm.newTitle'));
+  await app.captureState('list-form-empty', t('listForm.create'));
   await app.pressButton(t('listForm.create'));
   await app.captureState('list-form-invalid-name', t('listForm.nameRequired'));
   await app.enterText(t('listForm.name'), 'Ward words');

@@ -47,6 +47,6 @@ test('Settings', async ({ app, t }) => {
   await app.captureState('settings-delete-all', t('settings.data.deleteMessage'));
   await app.pressButton(t('common.cancel'));
   await app.pressButton(t('about.title'));
-  await app.captureState('settings-about', t('about.title'));
+  await app.captureState('settings-about', t('about.privacy.title'));
   await app.captureState('settings-about-credits', t('about.credits.title'));
 });

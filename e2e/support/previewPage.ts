@@ -85,6 +85,7 @@ export class PreviewPage {
 
   async openList(name) {
     await this.phone.getByRole('button', { name: `${name},` }).click();
+    await this.getControl('heading', name).waitFor();
   }
 
   async startSession(mode) {
@@ -95,8 +96,9 @@ export class PreviewPage {
 
   /** Waits for `expectedText`, saves a screenshot of the phone, and checks its labels and contrast. */
   async captureState(name, expectedText) {
-    await this.getText(expectedText).scrollIntoViewIfNeeded();
+    await this.getText(expectedText).waitFor();
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await this.getText(expectedText).scrollIntoViewIfNeeded();
     await this.page.locator('#root').screenshot({ path: `${test.info().project.name}/${name}.png` });
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()

@@ -52,14 +52,14 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
   const saveState = (state: SessionState) => store.saveSessionState(sessionId, state).catch(() => 'failed' as const);
 
   function handleError(error: unknown) {
-    if (error instanceof PauseError) return pause(error.reason);
+    if (error instanceof PauseError) return pauseSession(error.reason);
     console.error(error);
-    pause('unexpected-error');
+    pauseSession('unexpected-error');
   }
 
   async function runItems(signal: AbortSignal) {
     while (!signal.aborted) {
-      if (attemptLog.hasReachedSilenceLimit()) return pause('silence');
+      if (attemptLog.hasReachedSilenceLimit()) return pauseSession('silence');
       const itemIndex = attemptLog.getNextIndex();
       const item = items[itemIndex];
       if (!item) return finishSession('DONE');
@@ -67,7 +67,7 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
       updateSnapshot({ itemIndex, phase: { kind: 'speaking' } });
       const response = await modeHandler.promptItem(item, signal);
       const isCommand = typeof response === 'string';
-      if (!isCommand && isSilence(response) && !isPresenceConfirmed) return pause('silence');
+      if (!isCommand && isSilence(response) && !isPresenceConfirmed) return pauseSession('silence');
       isPresenceConfirmed = true;
       if (isCommand) executeCommand(response);
       else await completeItem(item, response, signal);
@@ -91,12 +91,12 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
 
   /** REPEAT needs no action: the loop asks the same item again. */
   function executeCommand(command: ControlCommand) {
-    if (command === 'PAUSE') pause('user');
+    if (command === 'PAUSE') pauseSession('user');
     if (command === 'STOP') finishSession('ABORTED');
     if (command === 'REGRADE') regradeLastAttempt();
   }
 
-  function pause(reason: PauseReason) {
+  function pauseSession(reason: PauseReason) {
     if (!isInState('RUNNING')) {
       // An interruption also ends the announcement of a pause or of the summary.
       if (reason === 'interruption') void abortTask();
@@ -109,7 +109,7 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
     });
   }
 
-  function resume({ isRemote = false, shouldDiscardSilences = false }: ResumeOptions = {}) {
+  function resumeSession({ isRemote = false, shouldDiscardSilences = false }: ResumeOptions = {}) {
     if (!isInState('PAUSED')) return;
     isPresenceConfirmed = !isRemote;
     if (shouldDiscardSilences) updateSnapshot({ regradableAttempt: null });
@@ -165,8 +165,8 @@ export function createSessionEngine(dependencies: EngineDependencies): SessionEn
 
   return {
     start: () => replaceTask(runItems),
-    pause,
-    resume,
+    pause: pauseSession,
+    resume: resumeSession,
     skipItem,
     regradeLastAttempt,
     stop: () => finishSession('ABORTED'),
