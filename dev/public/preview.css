@@ -17,6 +17,11 @@ body > div:not(:empty) {
   transform: translateZ(0);
 }
 
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 body > div * {
   scrollbar-width: none;
 }

@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 import { SPACING, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useHasLargeText } from '../ui/useHasLargeText';
+import { useIsSmallScreen } from '../ui/useIsSmallScreen';
 
 import { CardText } from './CardText';
 
@@ -30,6 +31,8 @@ export function PairRow({ title, subtitle, remark, onListen, onPress, children }
   const { t } = useTranslation();
   const colors = useColors();
   const hasLargeText = useHasLargeText();
+  const isSmallScreen = useIsSmallScreen();
+  const areControlsBelowText = hasLargeText || (isSmallScreen && children !== undefined);
   // A pressable row opens the whole text, so it can be shortened.
   const maxLineCount = onPress && MAX_PRESSABLE_LINE_COUNT;
   const texts = (
@@ -55,7 +58,7 @@ export function PairRow({ title, subtitle, remark, onListen, onPress, children }
           {texts}
         </Touchable>
       ) : (
-        <View style={[styles.texts, hasLargeText && styles.fullWidth]}>{texts}</View>
+        <View style={[styles.texts, areControlsBelowText && styles.fullWidth]}>{texts}</View>
       )}
       {children}
       <IconButton

@@ -13,7 +13,7 @@ interface ScreenTitleProps {
 
 export function ScreenTitle({ title, subtitle, isCentered }: ScreenTitleProps) {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isCentered && styles.startAligned]}>
       <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'display'} isCentered={isCentered}>
         {title}
       </Text>
@@ -28,4 +28,6 @@ export function ScreenTitle({ title, subtitle, isCentered }: ScreenTitleProps) {
 
 const styles = StyleSheet.create({
   container: { gap: 2, marginBottom: SPACING.xs },
+  // Keeps a right-to-left title above its subtitle.
+  startAligned: { alignItems: 'flex-start' },
 });

@@ -5,6 +5,7 @@ import { SPACING } from './theme';
 /** The flexbox arrangements that most screens repeat. */
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   /** A row whose children have equal height. */

@@ -14,14 +14,20 @@ import { ProgressRing, RING_MAX_FONT_SCALE } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useIsSmallScreen } from '../../ui/useIsSmallScreen';
 
 export function ListCard({ list }: { list: ListSummary }) {
   const { t } = useTranslation();
   const { formatLanguagePair } = useFormatters();
   const router = useRouter();
+  const isSmallScreen = useIsSmallScreen();
+  const hasLargeText = useHasLargeText();
   const percent = calculateMasteryPercent(list);
   const dueCount = countDuePairs(list);
   const dueLabel = t('common.due', { count: dueCount });
+  const dueBadge = dueCount > 0 && <Badge label={dueLabel} />;
+  const isBadgeBesideName = isSmallScreen || hasLargeText;
   const description = `${formatLanguagePair(list)} · ${t('common.pairs', { count: list.pairCount })}`;
 
   return (
@@ -40,14 +46,17 @@ export function ListCard({ list }: { list: ListSummary }) {
         )}
       </ProgressRing>
       <View style={layout.fill}>
-        <Text variant="headline" numberOfLines={2}>
-          {list.name}
-        </Text>
+        <View style={layout.spread}>
+          <Text variant="headline" numberOfLines={2} style={layout.shrink}>
+            {list.name}
+          </Text>
+          {isBadgeBesideName && dueBadge}
+        </View>
         <Text variant="caption" color="textMuted">
           {description}
         </Text>
       </View>
-      {dueCount > 0 && <Badge label={dueLabel} />}
+      {!isBadgeBesideName && dueBadge}
     </Touchable>
   );
 }

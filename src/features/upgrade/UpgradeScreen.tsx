@@ -6,6 +6,7 @@ import { useDatabaseQuery } from '../../queries/useDatabaseQuery';
 import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
+import { layout } from '../../ui/layout';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { ScreenTitle } from '../../ui/ScreenTitle';
@@ -38,7 +39,7 @@ function ProConfirmation({ reference }: { reference: string }) {
       <RowGroup>
         <PurchaseReferenceRow reference={reference} />
       </RowGroup>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={layout.grow}>
         {t('upgrade.success.referenceHint')}
       </Text>
     </Screen>

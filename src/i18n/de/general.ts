@@ -44,7 +44,7 @@ export const GENERAL_MESSAGES = {
     inDays: 'in {{dayCount}} Tagen',
   },
   languages: {
-    none: 'Andere/keine',
+    none: 'Sonstige',
     noneDetail: 'Wird in der Sprache deines Handys gesprochen',
     noResults: '„{{searchQuery}}“ gehört nicht zu den 38 Sprachen.',
     search: 'Sprache suchen',

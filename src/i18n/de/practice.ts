@@ -29,7 +29,7 @@ export const PRACTICE_MESSAGES = {
     tooFewPairs: 'Braucht mindestens {{minimum}} Paare.',
     tooFewAnswers: 'Braucht mindestens {{minimum}} verschiedene Antworten.',
     noRecognition: 'Dieses Handy erkennt kein gesprochenes {{language}}.',
-    deviceLanguage: 'Eine Seite mit „Andere/keine“ nutzt die Sprache deines Handys: {{language}}.',
+    deviceLanguage: 'Eine Seite mit „Sonstige“ nutzt die Sprache deines Handys: {{language}}.',
     noVoice: {
       title: 'Keine Stimme für {{languages}} installiert',
       message:

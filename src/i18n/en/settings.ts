@@ -79,7 +79,7 @@ export const SETTINGS_MESSAGES = {
     referenceCopied: 'Reference copied',
     success: {
       title: 'You have Pro',
-      message: 'Thank you. Every mode is open, as often as you like.',
+      message: 'Thank you. Practise as much as you like.',
       referenceHint: 'Keep this reference somewhere safe: it restores Pro on a new phone. It’s also in Settings.',
     },
     results: {
