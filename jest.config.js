@@ -28,6 +28,7 @@ process.env.TZ = 'Europe/Berlin';
 /** Code that imports no React Native module runs once, in plain Node. */
 const nodeProject = {
   displayName: 'node',
+  setupFiles: ['<rootDir>/test/polyfills.ts'],
   testMatch: ['<rootDir>/src/{domain,database}/**/*.test.ts', '<rootDir>/test/{integration,config}/**/*.test.ts'],
   setupFilesAfterEnv,
   transformIgnorePatterns,
@@ -42,7 +43,7 @@ function createPlatformProject(platform) {
       '<rootDir>/src/{components,features,i18n,launch,platform,queries,ui}/**/*.test.{ts,tsx}',
       '<rootDir>/test/{acceptance,screens}/**/*.test.{ts,tsx}',
     ],
-    setupFiles: ['<rootDir>/test/setup.ts'],
+    setupFiles: ['<rootDir>/test/polyfills.ts', '<rootDir>/test/setup.ts'],
     setupFilesAfterEnv,
     // lucide-react-native resolves to .mjs, which the preset does not transform.
     transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
