@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { createMemoryFile } from '../dev/fakes/memoryFile';
 import type { ImportError } from '../src/domain/import/importError';
 import { buildImportPreview, type ImportOptions } from '../src/domain/import/importPreview';
 import { readImportSource } from '../src/domain/import/importSource';
@@ -22,14 +23,14 @@ function parseCommandLine(): { filePath: string; overrides: Partial<ImportOption
   return { filePath, overrides: { columnA, columnB, noteColumn, delimiter: values.delimiter } };
 }
 
-function printError({ kind, ...details }: ImportError | { kind: 'backup' }): void {
+function printError({ kind, ...details }: ImportError): void {
   console.log(JSON.stringify({ error: kind, ...details }));
   process.exitCode = 1;
 }
 
 async function printPreview(): Promise<void> {
   const { filePath, overrides } = parseCommandLine();
-  const file = { bytes: await readFile(filePath), fileName: basename(filePath) };
+  const file = createMemoryFile(await readFile(filePath), basename(filePath));
   const result = await readImportSource(file, { deserializeDatabase: openSqlJsConnection });
   if (result.kind !== 'source') return printError(result);
 

@@ -1,7 +1,13 @@
-import type { FileService, IncomingFile, OpenFileResult } from '../../src/domain/files/fileService';
-import { findFileSizeError } from '../../src/domain/files/fileSizeLimit';
+import type { FileService, OpenFileResult } from '../../src/domain/files/fileService';
 
-type FileSupplierResult = IncomingFile | null | Promise<IncomingFile | null>;
+import { createMemoryFile } from './memoryFile';
+
+export interface FileContent {
+  bytes: Uint8Array;
+  fileName: string | null;
+}
+
+type FileSupplierResult = FileContent | null | Promise<FileContent | null>;
 
 interface FakeFileServiceOptions {
   /** Supplies the picked file. Null cancels the picker, and a rejection is an unreadable file. */
@@ -12,8 +18,8 @@ interface FakeFileServiceOptions {
   onShare?: (file: { fileName: string; mimeType: string; text: string }) => void;
 }
 
-function checkFileSize(file: IncomingFile): OpenFileResult {
-  return findFileSizeError(file.bytes.length, file.fileName) ?? { kind: 'file', file };
+function openFile({ bytes, fileName }: FileContent): OpenFileResult {
+  return { kind: 'file', file: createMemoryFile(bytes, fileName) };
 }
 
 export function createFakeFileService({
@@ -25,7 +31,7 @@ export function createFakeFileService({
     async pickFile() {
       try {
         const file = await getPickedFile?.();
-        return file ? checkFileSize(file) : { kind: 'cancelled' };
+        return file ? openFile(file) : { kind: 'cancelled' };
       } catch {
         return { kind: 'unreadable' };
       }
@@ -34,7 +40,7 @@ export function createFakeFileService({
     async openIncomingUrl(url) {
       try {
         const file = await getIncomingFile?.(url);
-        return file ? checkFileSize(file) : { kind: 'unreadable' };
+        return file ? openFile(file) : { kind: 'unreadable' };
       } catch {
         return { kind: 'unreadable' };
       }
@@ -46,7 +52,7 @@ export function createFakeFileService({
       onShare?.({ fileName, mimeType, text });
     },
 
-    // The fake keeps no copy of a shared file.
-    deleteSharedFiles() {},
+    // The fake has no cache.
+    deleteCachedFiles() {},
   };
 }

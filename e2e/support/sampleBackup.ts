@@ -1,3 +1,5 @@
+import { text } from 'node:stream/consumers';
+
 import { subDays } from 'date-fns/subDays';
 
 import { recordAttempt } from '../../src/database/attempts';
@@ -37,5 +39,5 @@ export async function createSampleBackup(lists, { isPro = false, hasHistory = fa
   }
   if (isPro) await storeProReceipt(database);
   if (hasHistory) await simulateHistory(database, listIds, now);
-  return (await exportBackup(database, now)).join('');
+  return text(exportBackup(database, now));
 }

@@ -1,4 +1,8 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
 import { FAKE_PAID_REFERENCE } from '../../dev/fakes/fakePurchaseService';
+import { createMemoryFile } from '../../dev/fakes/memoryFile';
 import { START_TIME } from '../../test/support/manualTimer';
 import { insertActiveSession, selectRows, storeProReceipt } from '../../test/support/sampleData';
 import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
@@ -12,9 +16,9 @@ import {
   recordResult,
   restoreBackupFile,
 } from '../../test/support/testDatabase';
-import { parseBackup } from '../domain/backup/backupFile';
+import { parseBackup, serializeBackup } from '../domain/backup/backupFile';
 
-import { deleteAllData, restoreBackup } from './backup';
+import { deleteAllData, exportBackup } from './backup';
 import { updateList } from './lists';
 import { openDatabase } from './openDatabase';
 import { addPairs } from './pairMutations';
@@ -36,7 +40,8 @@ beforeEach(async () => {
 });
 
 async function exportHeader() {
-  return parseBackup(await exportBackupFile(database)).backup.header;
+  const { backup } = await parseBackup(createMemoryFile(await exportBackupFile(database)));
+  return backup.header;
 }
 
 async function restoreToNewDatabase() {
@@ -48,13 +53,38 @@ async function restoreToNewDatabase() {
 /** Restores a backup of the list whose only chunk is `pairRows`. */
 async function restorePairRows(pairRows) {
   const header = { ...(await exportHeader()), chunks: [{ table: 'pair', rowCount: pairRows.length }] };
-  return restoreBackup(database, { header, chunkLines: [new TextEncoder().encode(JSON.stringify(pairRows))] });
+  const lines = serializeBackup(header, Readable.from([JSON.stringify(pairRows)]));
+  return restoreBackupFile(database, await buffer(lines));
 }
 
 test('a backup carries the receipt', async () => {
   await storeProReceipt(database);
 
   expect((await exportHeader()).receipt.receiptId).toBe(FAKE_PAID_REFERENCE);
+});
+
+describe('an export that has yielded its header', () => {
+  let lines;
+
+  beforeEach(async () => {
+    lines = exportBackup(database, START_TIME);
+    await lines.next();
+  });
+
+  test('includes no later write', async () => {
+    const insertion = addPairs(database, listId, createNumberedPairs(1), START_TIME);
+
+    const remainingText = String(await buffer(lines));
+    await insertion;
+
+    expect(remainingText).not.toContain('Wort 0');
+  });
+
+  test('releases the database when it is abandoned', async () => {
+    await lines.return();
+
+    expect(await getListPairs(database, listId)).toHaveLength(5);
+  });
 });
 
 describe('a restore on another phone', () => {
@@ -64,8 +94,11 @@ describe('a restore on another phone', () => {
     expect(await selectRows(newDatabase, table)).toEqual(await selectRows(database, table));
   });
 
-  test('reproduces a list that spans several chunks', async () => {
-    await addPairs(database, listId, createNumberedPairs(4995), START_TIME);
+  test.each([
+    ['fills one chunk exactly', 1995],
+    ['spans several chunks', 4995],
+  ])('reproduces a list that %s', async (_description, addedPairCount) => {
+    await addPairs(database, listId, createNumberedPairs(addedPairCount), START_TIME);
 
     const newDatabase = await restoreToNewDatabase();
 

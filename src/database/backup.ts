@@ -4,12 +4,12 @@ import * as v from 'valibot';
 import {
   CHUNK_TABLES,
   COLUMNS_BY_TABLE,
-  decodeLine,
+  readBackupChunks,
   serializeBackup,
   type Backup,
+  type BackupHeader,
   type ChunkTable,
 } from '../domain/backup/backupFile';
-import { limitBackupSize } from '../domain/backup/backupSize';
 import { pairDraftSchema } from '../domain/lists/pair';
 import { formatLocalDate } from '../domain/time/localDate';
 
@@ -25,50 +25,63 @@ const CHUNK_ROW_COUNT = 2000;
 const { a: sideSchema, note: noteSchema } = pairDraftSchema.entries;
 const pairRowsSchema = v.array(v.looseTuple([sideSchema, sideSchema, noteSchema]));
 
-interface Chunk {
-  table: ChunkTable;
-  rowsJson: string;
-  rowCount: number;
-  byteCount: number;
-  lastRowId: number;
+/** Describes the chunks that `readChunkJsons` yields. */
+async function describeChunks(database: Database): Promise<BackupHeader['chunks']> {
+  const chunks: BackupHeader['chunks'] = [];
+  for (const table of CHUNK_TABLES) {
+    const { tableRowCount } = await database
+      .selectFrom(table)
+      .select(database.fn.countAll<number>().as('tableRowCount'))
+      .executeTakeFirstOrThrow();
+    for (let rowIndex = 0; rowIndex < tableRowCount; rowIndex += CHUNK_ROW_COUNT) {
+      chunks.push({ table, rowCount: Math.min(CHUNK_ROW_COUNT, tableRowCount - rowIndex) });
+    }
+  }
+  return chunks;
 }
 
-async function readChunks(database: Database, table: ChunkTable): Promise<Chunk[]> {
+async function readHeader(database: Database, now: Date): Promise<BackupHeader> {
+  const { receiptId, signature } = await database.selectFrom('entitlement').selectAll().executeTakeFirstOrThrow();
+  return {
+    exportedAt: now.toISOString(),
+    settings: await getSettings(database),
+    receipt: receiptId && signature ? { receiptId, signature } : null,
+    lists: await getAllLists(database),
+    chunks: await describeChunks(database),
+  };
+}
+
+/** Returns undefined if `table` has no row after `previousRowId`. */
+async function readNextChunk(database: Database, table: ChunkTable, previousRowId: number) {
   const columns = sql.join(COLUMNS_BY_TABLE[table].map((column) => sql.id(column)));
-  const chunks: Chunk[] = [];
-  while (true) {
-    const { rows } = await sql<Omit<Chunk, 'table'>>`
-      SELECT *, octet_length(rowsJson) AS byteCount FROM (
-        SELECT json_group_array(json_array(${columns})) AS rowsJson, count(*) AS rowCount, max(rowNumber) AS lastRowId
-        FROM (
-          SELECT rowid AS rowNumber, * FROM ${sql.table(table)}
-          WHERE rowid > ${chunks.at(-1)?.lastRowId ?? 0} ORDER BY rowid LIMIT ${CHUNK_ROW_COUNT}
-        )
-      )`.execute(database);
-    if (!rows[0]?.rowCount) return chunks;
-    chunks.push({ table, ...rows[0] });
+  const { rows } = await sql<{ rowsJson: string; lastRowId: number }>`
+    SELECT json_group_array(json_array(${columns})) AS rowsJson, max(rowNumber) AS lastRowId
+    FROM (
+      SELECT rowid AS rowNumber, * FROM ${sql.table(table)}
+      WHERE rowid > ${previousRowId} ORDER BY rowid LIMIT ${CHUNK_ROW_COUNT}
+    )
+    HAVING count(*) > 0`.execute(database);
+  return rows[0];
+}
+
+async function* readChunkJsons(database: Database): AsyncIterable<string> {
+  for (const table of CHUNK_TABLES) {
+    let chunk = await readNextChunk(database, table, 0);
+    while (chunk) {
+      yield chunk.rowsJson;
+      chunk = await readNextChunk(database, table, chunk.lastRowId);
+    }
   }
 }
 
-/** Returns the lines of a backup of one consistent state of the database. */
-export function exportBackup(database: Database, now: Date): Promise<string[]> {
-  return database.transaction().execute(async (transaction) => {
-    const allChunks: Chunk[] = [];
-    for (const table of CHUNK_TABLES) allChunks.push(...(await readChunks(transaction, table)));
-    const chunks = limitBackupSize(allChunks);
-    const { receiptId, signature } = await transaction.selectFrom('entitlement').selectAll().executeTakeFirstOrThrow();
-    const header = {
-      exportedAt: now.toISOString(),
-      settings: await getSettings(transaction),
-      receipt: receiptId && signature ? { receiptId, signature } : null,
-      lists: await getAllLists(transaction),
-      chunks: chunks.map(({ table, rowCount }) => ({ table, rowCount })),
-    };
-    return serializeBackup(
-      header,
-      chunks.map(({ rowsJson }) => rowsJson),
-    );
-  });
+/** Yields the lines of a backup of one consistent state. Other queries wait until the iteration ends. */
+export async function* exportBackup(database: Database, now: Date): AsyncGenerator<string> {
+  const transaction = await database.startTransaction().execute();
+  try {
+    yield* serializeBackup(await readHeader(transaction, now), readChunkJsons(transaction));
+  } finally {
+    await transaction.rollback().execute();
+  }
 }
 
 function insertChunk(database: Database, table: ChunkTable, rowsJson: string): Promise<void> {
@@ -85,17 +98,18 @@ function insertChunk(database: Database, table: ChunkTable, rowsJson: string): P
  */
 export function restoreBackup(
   database: Database,
-  { header, chunkLines }: Backup,
+  backup: Backup,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
+  const { header } = backup;
   return database.transaction().execute(async (transaction) => {
     for (const list of header.lists) {
       await deleteList(transaction, list.id);
       await transaction.insertInto('list').values(list).execute();
     }
-    for (const [chunkIndex, { table }] of header.chunks.entries()) {
-      await insertChunk(transaction, table, decodeLine(chunkLines[chunkIndex]));
-      onProgress?.((chunkIndex + 1) / chunkLines.length);
+    for await (const { index, table, rowsJson } of readBackupChunks(backup)) {
+      await insertChunk(transaction, table, rowsJson);
+      onProgress?.((index + 1) / header.chunks.length);
     }
     for (const list of header.lists) await assertListSize(transaction, list.id);
     await updateSettings(transaction, header.settings);

@@ -33,7 +33,7 @@ export async function createDeviceServices(checkoutSettings: CheckoutSettings): 
     // Android can mount the root again during a transaction. On a shared connection, new writes would join it.
     ...(await createSqliteServices(sqlite, { useNewConnection: true })),
     clock: SYSTEM_CLOCK,
-    fileService: createDeviceFileService({ documentPicker, fileSystem, sharing }),
+    fileService: createDeviceFileService({ crypto: cryptoModule, documentPicker, fileSystem, sharing }),
     purchaseService: createPurchaseService({ ...checkoutSettings, fetch, timer, webBrowser, crypto: cryptoModule }),
     receiptPublicKey: checkoutSettings.receiptPublicKey,
     reminderScheduler: createReminderScheduler(notifications),

@@ -35,16 +35,26 @@ test.each([
 });
 
 test.each([
-  ['unreadable', 'The file couldn’t be opened'],
-  ['file-too-large', 'The limit is 150 MB. Split it into smaller files.'],
-  ['package-too-large', /^The limit is 150 MB.*“Include media” turned off/],
-  ['decompressed-too-large', /^Its cards unpack to more than 150 MB/],
-])('the failure "%s" gets a message that names the cause', async (kind, expectedMessage) => {
-  jest.spyOn(device.services.fileService, 'pickFile').mockResolvedValue({ kind, maxByteCount: 150_000_000 });
+  ['list.csv', 'The limit is 150 MB. Split it into smaller files.'],
+  ['deck.apkg', /^The limit is 150 MB.*“Include media” turned off/],
+])('an oversized %s gets a message that names the limit', async (fileName, expectedMessage) => {
+  await pickFile(device, fileName, new Uint8Array(150_000_001));
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('an oversized Anki collection gets a message that names the limit', async () => {
+  await pickFile(device, 'deck.apkg', zipSync({ 'collection.anki21': new Uint8Array(100_000_001) }, { level: 0 }));
+
+  expect(screen.getByText(/^Its cards unpack to more than 100 MB/)).toBeOnTheScreen();
+});
+
+test('an unreadable file gets a message', async () => {
+  jest.spyOn(device.services.fileService, 'pickFile').mockResolvedValue({ kind: 'unreadable' });
 
   await pressButton('Choose file');
 
-  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByText('The file couldn’t be opened')).toBeOnTheScreen();
 });
 
 test('a cancelled picker is no error', async () => {

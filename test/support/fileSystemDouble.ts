@@ -7,6 +7,7 @@ function joinPath(segments: PathSegment[]): string {
 /** Stands in for expo-file-system. As there, a directory's URI ends in a slash and a missing file throws. */
 export function createFileSystemDouble(contentByUri: Map<string, Uint8Array>) {
   const openHandleUris = new Set<string>();
+  const createdDirectoryUris = new Set<string>();
 
   function getContent(uri: string): Uint8Array {
     const content = contentByUri.get(uri);
@@ -22,11 +23,17 @@ export function createFileSystemDouble(contentByUri: Map<string, Uint8Array>) {
     }
 
     get exists() {
-      return [...contentByUri.keys()].some((uri) => uri.startsWith(this.uri));
+      return [...createdDirectoryUris, ...contentByUri.keys()].some((uri) => uri.startsWith(this.uri));
+    }
+
+    create({ idempotent = false } = {}) {
+      if (this.exists && !idempotent) throw new Error(`directory ${this.uri} already exists`);
+      createdDirectoryUris.add(this.uri);
     }
 
     delete() {
       if (!this.exists) throw new Error(`directory ${this.uri} does not exist`);
+      createdDirectoryUris.delete(this.uri);
       for (const uri of contentByUri.keys()) if (uri.startsWith(this.uri)) contentByUri.delete(uri);
     }
   }
@@ -50,8 +57,16 @@ export function createFileSystemDouble(contentByUri: Map<string, Uint8Array>) {
       return contentByUri.get(this.uri)?.length ?? null;
     }
 
-    async bytes() {
-      return getContent(this.uri);
+    async copy(destination: File) {
+      const { parentDirectory } = destination;
+      if (!parentDirectory.exists) throw new Error(`directory ${parentDirectory.uri} does not exist`);
+      destination.create();
+      contentByUri.set(destination.uri, getContent(this.uri));
+    }
+
+    async move(destination: File) {
+      await this.copy(destination);
+      contentByUri.delete(this.uri);
     }
 
     create() {
@@ -65,7 +80,12 @@ export function createFileSystemDouble(contentByUri: Map<string, Uint8Array>) {
 
     open() {
       openHandleUris.add(this.uri);
+      const content = getContent(this.uri);
       return {
+        offset: 0,
+        async readBytes(maxByteCount: number) {
+          return content.slice(this.offset, this.offset + maxByteCount);
+        },
         writeBytes: async (bytes: Uint8Array) =>
           void contentByUri.set(this.uri, Uint8Array.from([...getContent(this.uri), ...bytes])),
         close: () => void openHandleUris.delete(this.uri),

@@ -1,16 +1,18 @@
+import { createMemoryFile } from '../../dev/fakes/memoryFile';
 import { buildImportPreview, type ImportOptions, type ImportPreview } from '../../src/domain/import/importPreview';
 import { readImportSource, readPastedSource, type ReadSourceResult } from '../../src/domain/import/importSource';
 
 import { openSqlJsConnection } from './sqlJsConnection';
 
-type ReadFileResult = ReadSourceResult | { kind: 'backup' };
-
-export function readFileSource(content: Uint8Array | string, fileName: string | null = null): Promise<ReadFileResult> {
+export function readFileSource(
+  content: Uint8Array | string,
+  fileName: string | null = null,
+): Promise<ReadSourceResult> {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return readImportSource({ bytes, fileName }, { deserializeDatabase: openSqlJsConnection });
+  return readImportSource(createMemoryFile(bytes, fileName), { deserializeDatabase: openSqlJsConnection });
 }
 
-export function previewResult(result: ReadFileResult, overrides?: Partial<ImportOptions>): ImportPreview {
+export function previewResult(result: ReadSourceResult, overrides?: Partial<ImportOptions>): ImportPreview {
   if (result.kind !== 'source') throw new Error(`expected a source, got ${JSON.stringify(result)}`);
   return buildImportPreview(result.source, overrides);
 }

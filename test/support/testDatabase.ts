@@ -1,5 +1,8 @@
+import { buffer } from 'node:stream/consumers';
+
 import { sql } from 'kysely';
 
+import { createMemoryFile } from '../../dev/fakes/memoryFile';
 import { recordAttempt } from '../../src/database/attempts';
 import { exportBackup, restoreBackup } from '../../src/database/backup';
 import { insertList } from '../../src/database/lists';
@@ -55,11 +58,11 @@ export async function dumpDatabase(database) {
 }
 
 export async function exportBackupFile(database) {
-  return new TextEncoder().encode((await exportBackup(database, START_TIME)).join(''));
+  return new Uint8Array(await buffer(exportBackup(database, START_TIME)));
 }
 
 export async function restoreBackupFile(database, bytes, onProgress?) {
-  const result = parseBackup(bytes);
+  const result = await parseBackup(createMemoryFile(bytes));
   if (result.kind !== 'backup') throw new Error(`expected a backup, got ${result.kind}`);
   await restoreBackup(database, result.backup, onProgress);
 }

@@ -1,8 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { DEFAULT_CONDITIONS, type DeviceConditions, type DeviceOutput } from '../../dev/fakes/deviceConditions';
-import { createFakeFileService } from '../../dev/fakes/fakeFileService';
+import { createFakeFileService, type FileContent } from '../../dev/fakes/fakeFileService';
 import { openDatabase, type SqlConnection } from '../../src/database/openDatabase';
-import type { IncomingFile } from '../../src/domain/files/fileService';
 
 import { createManualTimer } from './manualTimer';
 import { openSqlJsConnection } from './sqlJsConnection';
@@ -17,7 +16,7 @@ export async function createTestDevice(
   const sqlConnection = existingConnection ?? (await openSqlJsConnection());
   const outputs: DeviceOutput[] = [];
   const sharedFiles: { fileName: string; text: string }[] = [];
-  let availableFile: IncomingFile | null = null;
+  let availableFile: FileContent | null = null;
 
   const services = {
     ...createFakeServices({ conditions, timer, onOutput: (output) => outputs.push(output) }, sqlConnection),

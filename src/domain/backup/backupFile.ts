@@ -1,6 +1,9 @@
 import CRC32 from 'crc-32';
 import * as v from 'valibot';
 
+import type { IncomingFile } from '../files/fileService';
+import { hasSignature } from '../files/hasSignature';
+import { createLineReader } from '../files/lineReader';
 import { listDraftSchema } from '../lists/list';
 import { receiptSchema } from '../purchase/receipt';
 import { portableSettingsSchema } from '../settings/settings';
@@ -8,8 +11,7 @@ import { formatLocalDate } from '../time/localDate';
 
 const BACKUP_FORMAT = 'pairs-backup';
 const BACKUP_VERSION = 1;
-const LINE_FEED_BYTE = 0x0a;
-/** Bounds the memory that parsing one line takes. A chunk of pairs at full length has under 9 MB. */
+/** Bounds the memory that a restore takes. A chunk of pairs at full length has under 9 MB. */
 const MAX_LINE_BYTES = 10_000_000;
 
 export const BACKUP_SIGNATURE = `{"format":"${BACKUP_FORMAT}"`;
@@ -57,8 +59,15 @@ export type BackupHeader = v.InferOutput<typeof headerSchema>;
 
 export interface Backup {
   header: BackupHeader;
-  /** Each is a JSON array of rows. They stay undecoded views of the file until they are restored. */
-  chunkLines: Uint8Array[];
+  file: IncomingFile;
+}
+
+interface BackupChunk {
+  /** The index in `header.chunks`. */
+  index: number;
+  table: ChunkTable;
+  /** A JSON array of rows. */
+  rowsJson: string;
 }
 
 export type BackupError = { kind: 'corrupt' } | { kind: 'newer-version'; version: number };
@@ -67,62 +76,59 @@ export function createBackupFileName(exportedAt: Date): string {
   return `voice-flashcards-backup-${formatLocalDate(exportedAt)}.jsonl`;
 }
 
-/** The last line of the file. It always has the same length, so it is found without a search. */
 function formatChecksumLine(checksum: number): string {
   return `{"crc32":"${(checksum >>> 0).toString(16).padStart(8, '0')}"}\n`;
 }
 
-/** Returns the lines of the file, each with its line feed. */
-export function serializeBackup(header: BackupHeader, chunkJsons: string[]): string[] {
-  const headerJson = JSON.stringify({
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    ...v.parse(headerSchema, header),
-  });
-  const lines = [headerJson, ...chunkJsons].map((json) => `${json}\n`);
-  const checksum = lines.reduce((seed, line) => CRC32.buf(new TextEncoder().encode(line), seed), 0);
-  return [...lines, formatChecksumLine(checksum)];
+/** Yields the lines of the file, each with its line feed. */
+export async function* serializeBackup(header: BackupHeader, chunkJsons: AsyncIterable<string>): AsyncIterable<string> {
+  const headerFields = { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...v.parse(headerSchema, header) };
+  const headerLine = `${JSON.stringify(headerFields)}\n`;
+  const encoder = new TextEncoder();
+  let checksum = CRC32.buf(encoder.encode(headerLine));
+  yield headerLine;
+  for await (const chunkJson of chunkJsons) {
+    const chunkLine = `${chunkJson}\n`;
+    checksum = CRC32.buf(encoder.encode(chunkLine), checksum);
+    yield chunkLine;
+  }
+  yield formatChecksumLine(checksum);
 }
 
-export function decodeLine(line: Uint8Array | undefined): string {
+function decodeLine(line: Uint8Array): string {
   return new TextDecoder('utf-8', { fatal: true }).decode(line);
 }
 
-/** Returns the first `maxCount` lines that end in a line feed. Stops before a line above MAX_LINE_BYTES. */
-function splitLines(bytes: Uint8Array, maxCount: number): Uint8Array[] {
-  const lines: Uint8Array[] = [];
-  let startIndex = 0;
-  while (lines.length < maxCount) {
-    const endIndex = bytes.indexOf(LINE_FEED_BYTE, startIndex);
-    if (endIndex === -1 || endIndex - startIndex > MAX_LINE_BYTES) break;
-    lines.push(bytes.subarray(startIndex, endIndex));
-    startIndex = endIndex + 1;
-  }
-  return lines;
-}
-
-/** Returns the bytes before the checksum line, or null if they do not match it. */
-function extractVerifiedContent(bytes: Uint8Array): Uint8Array | null {
-  const content = bytes.subarray(0, -formatChecksumLine(0).length);
-  const checksumLine = decodeLine(bytes.subarray(content.length));
-  return checksumLine === formatChecksumLine(CRC32.buf(content)) ? content : null;
+export async function isBackupFile(file: IncomingFile): Promise<boolean> {
+  return hasSignature(await file.readBytes(0, BACKUP_SIGNATURE.length), BACKUP_SIGNATURE);
 }
 
 /** Validates the header and the checksum. The database's constraints validate the rows. */
-export function parseBackup(bytes: Uint8Array): { kind: 'backup'; backup: Backup } | BackupError {
+export async function parseBackup(file: IncomingFile): Promise<{ kind: 'backup'; backup: Backup } | BackupError> {
+  const { readLine, isAtEnd } = createLineReader(file, MAX_LINE_BYTES);
   try {
-    const headerValue: unknown = JSON.parse(decodeLine(splitLines(bytes, 1)[0]));
+    const headerLine = await readLine();
+    const headerValue: unknown = JSON.parse(decodeLine(headerLine));
     const { version } = v.parse(versionSchema, headerValue);
     if (version > BACKUP_VERSION) return { kind: 'newer-version', version };
-    const content = extractVerifiedContent(bytes);
-    if (!content) return { kind: 'corrupt' };
     const header = v.parse(headerSchema, headerValue, { abortEarly: true });
-    const chunkLines = splitLines(content, 1 + header.chunks.length).slice(1);
-    return chunkLines.length === header.chunks.length
-      ? { kind: 'backup', backup: { header, chunkLines } }
-      : { kind: 'corrupt' };
+
+    let checksum = CRC32.buf(headerLine);
+    for (let chunkIndex = 0; chunkIndex < header.chunks.length; chunkIndex++) {
+      checksum = CRC32.buf(await readLine(), checksum);
+    }
+    const isIntact = decodeLine(await readLine()) === formatChecksumLine(checksum) && isAtEnd();
+    return isIntact ? { kind: 'backup', backup: { header, file } } : { kind: 'corrupt' };
   } catch {
     return { kind: 'corrupt' };
+  }
+}
+
+export async function* readBackupChunks({ header, file }: Backup): AsyncIterable<BackupChunk> {
+  const { readLine } = createLineReader(file, MAX_LINE_BYTES);
+  await readLine(); // Skips the header.
+  for (const [index, { table }] of header.chunks.entries()) {
+    yield { index, table, rowsJson: decodeLine(await readLine()) };
   }
 }
 

@@ -1,9 +1,12 @@
-import type { FileSizeError } from './fileSizeLimit';
-
+/** The app's own copy of a file that the user picked or another app sent. */
 export interface IncomingFile {
-  bytes: Uint8Array;
   /** Null if the sender gave none: an Android content URI often ends in an id. */
   fileName: string | null;
+  byteCount: number;
+  /** Returns fewer than `maxByteCount` bytes only at the end of the file. */
+  readBytes(offset: number, maxByteCount: number): Promise<Uint8Array>;
+  /** Deletes the copy. */
+  release(): void;
 }
 
 export interface OutgoingFile {
@@ -14,16 +17,16 @@ export interface OutgoingFile {
   chunks: Iterable<string> | AsyncIterable<string>;
 }
 
-export type OpenFileResult = { kind: 'file'; file: IncomingFile } | { kind: 'unreadable' } | FileSizeError;
+export type OpenFileResult = { kind: 'file'; file: IncomingFile } | { kind: 'unreadable' };
 
 export interface FileService {
   pickFile(): Promise<OpenFileResult | { kind: 'cancelled' }>;
-  /** Reads the file behind a `url` that passes `isIncomingFileUrl`. Call it once: the file is then released. */
+  /** Opens the file behind a `url` that passes `isIncomingFileUrl`. A `url` can be opened only once. */
   openIncomingUrl(url: string): Promise<OpenFileResult>;
   /** Resolves when the system share sheet closes, sent or not. Rejects if the file cannot be written or shared. */
   shareFile(file: OutgoingFile): Promise<void>;
-  /** Deletes the cached copy of the last shared file, which otherwise stays until the next `shareFile`. */
-  deleteSharedFiles(): void;
+  /** Deletes the last shared file, which otherwise stays until the next `shareFile`, and any unreleased copy. */
+  deleteCachedFiles(): void;
 }
 
 /** The subset of expo-sqlite's SQLiteDatabase that reading an Anki collection needs. */

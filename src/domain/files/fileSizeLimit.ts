@@ -1,4 +1,4 @@
-/** The largest file that the app reads into memory: an Anki package with media, or a backup. */
+/** The largest file that the app reads into memory: an Anki package with media. */
 const MAX_FILE_BYTES = 150_000_000;
 
 const ANKI_PACKAGE_EXTENSION_PATTERN = /\.(apkg|colpkg)$/i;

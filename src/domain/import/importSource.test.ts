@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { previewFile, previewResult, readFileSource } from '../../../test/support/importPreviews';
 
-import { readPastedSource } from './importSource';
+import { readImportSource, readPastedSource } from './importSource';
 
 const SHARE_FILE = { format: 'pairs-share', version: 1, name: 'Station', langA: 'de-AT', langB: 'tlh', pairs: [] };
 
@@ -55,11 +55,12 @@ describe('limits', () => {
     expect(result).toEqual({ kind: 'package-too-large', byteCount: 150_000_001, maxByteCount: 150_000_000 });
   });
 
-  test('a backup over the text limit is recognized without being decoded', async () => {
-    const bytes = Buffer.alloc(20_000_001, 0xff);
-    bytes.write('{"format":"pairs-backup"');
+  test('a file over 150 MB is not read', async () => {
+    const file = { fileName: null, byteCount: 150_000_001, readBytes: jest.fn() };
 
-    expect(await readFileSource(bytes)).toEqual({ kind: 'backup' });
+    await readImportSource(file, {});
+
+    expect(file.readBytes).not.toHaveBeenCalled();
   });
 
   test('a backup with a damaged start is corrupt, not comma-separated text', async () => {

@@ -1,6 +1,7 @@
 import { BACKUP_SIGNATURE } from '../backup/backupFile';
 import type { DeserializeDatabase, IncomingFile } from '../files/fileService';
 import { findFileSizeError } from '../files/fileSizeLimit';
+import { hasSignature } from '../files/hasSignature';
 import { MAX_LIST_PAIR_COUNT } from '../lists/list';
 import { parseShareFile, type ShareFile } from '../share/shareFile';
 
@@ -9,7 +10,6 @@ import type { ImportTable } from './importTable';
 import { readArchive } from './readArchive';
 import { readTextTable } from './text/readTextTable';
 
-// Each character of a signature stands for one byte.
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const LEGACY_EXCEL_SIGNATURE = '\xd0\xcf\x11\xe0';
 const UNSUPPORTED_SIGNATURES = ['%PDF-', '\x89PNG', '\xff\xd8\xff', '\x1f\x8b', 'SQLite format 3\0'];
@@ -32,10 +32,6 @@ export interface ImportSource {
 }
 
 export type ReadSourceResult = { kind: 'source'; source: ImportSource } | ImportError;
-
-function hasSignature(bytes: Uint8Array, signature: string): boolean {
-  return [...signature].every((character, index) => bytes[index] === character.charCodeAt(0));
-}
 
 function createSource(
   table: ImportTable | ImportError,
@@ -99,19 +95,20 @@ function readTextBytes(bytes: Uint8Array, fileName: string | null): ReadSourceRe
   return readText(text, fileName);
 }
 
-/** Reads pasted text as a file with the same content, except that a backup is `unsupported-format`. */
+/** Reads pasted text as a file with the same content. */
 export function readPastedSource(text: string): ReadSourceResult {
   return readTextBytes(new TextEncoder().encode(text), null);
 }
 
-/** Detects the format from the content. Any input gives a result, never an exception. */
+/** Detects the format from the content. Any content gives a result, never an exception. A backup is not a source. */
 export async function readImportSource(
-  { bytes, fileName }: IncomingFile,
+  file: IncomingFile,
   { deserializeDatabase }: { deserializeDatabase: DeserializeDatabase },
-): Promise<ReadSourceResult | { kind: 'backup' }> {
-  const sizeError = findFileSizeError(bytes.length, fileName);
+): Promise<ReadSourceResult> {
+  const { byteCount, fileName } = file;
+  const sizeError = findFileSizeError(byteCount, fileName);
   if (sizeError) return sizeError;
-  if (hasSignature(bytes, BACKUP_SIGNATURE)) return { kind: 'backup' };
+  const bytes = await file.readBytes(0, byteCount);
   if (hasSignature(bytes, ZIP_SIGNATURE)) {
     return createSource(await readArchive(bytes, deserializeDatabase), null, fileName);
   }

@@ -49,6 +49,7 @@ export function BackupPreview({ backup, onCancel, onRestored }: BackupPreviewPro
     async () => {
       await restoreBackup(services.database, backup, setProgress);
       if (header.receipt) await redeemReceipt(services, header.receipt);
+      backup.file.release();
       showToast({ message: t('backup.restored') });
     },
     { repeatPolicy: 'ignore-after-success', failureMessage: t('backup.failed'), navigate: openHome },

@@ -37,7 +37,7 @@ export function DataSection() {
       closeConfirmation();
       await deleteAllData(database, clock.getCurrentTime());
       await reminderScheduler.cancelReminder();
-      fileService.deleteSharedFiles();
+      fileService.deleteCachedFiles();
     },
     { navigate: () => router.dismissTo('/') },
   );

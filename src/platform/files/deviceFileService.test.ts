@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { createFileSystemDouble } from '../../../test/support/fileSystemDouble';
 
 import { createDeviceFileService } from './deviceFileService';
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const PICKER_COPY_URI = 'file:///var/app/Caches/DocumentPicker/3f2a.csv';
+const STALE_COPY_URI = 'file:///var/app/Caches/incoming-files/7c1d';
 const INBOX_URI = 'file:///private/var/app/Documents/Inbox/Kapitel%204.csv';
 const CONTENT_URI = 'content://downloads/document/msf%3A31';
 const SHARE_SHEET_URL = 'voiceflashcards://expo-sharing';
@@ -21,7 +24,7 @@ function createTestService(files = {}) {
     clearSharedPayloads: jest.fn(),
     shareAsync: jest.fn(),
   };
-  const service = createDeviceFileService({ documentPicker, fileSystem, sharing });
+  const service = createDeviceFileService({ crypto: { randomUUID }, documentPicker, fileSystem, sharing });
   return { service, contentByUri, documentPicker, fileSystem, sharing };
 }
 
@@ -33,36 +36,6 @@ async function* generateChunks(...chunks) {
 }
 
 describe('pickFile', () => {
-  test('returns the content under its original name', async () => {
-    const { service } = createTestService({ [PICKER_COPY_URI]: BYTES });
-
-    expect(await service.pickFile()).toEqual({ kind: 'file', file: { bytes: BYTES, fileName: 'Deck.apkg' } });
-  });
-
-  test.each([3, 150_000_001])('deletes a cached copy of %i bytes', async (byteCount) => {
-    const { service, contentByUri } = createTestService({ [PICKER_COPY_URI]: new Uint8Array(byteCount) });
-
-    await service.pickFile();
-
-    expect(contentByUri.size).toBe(0);
-  });
-
-  test('returns the file although its copy cannot be deleted', async () => {
-    const { service, fileSystem } = createTestService({ [PICKER_COPY_URI]: BYTES });
-    jest.spyOn(fileSystem.File.prototype, 'delete').mockImplementation(() => {
-      throw new Error('permission denied');
-    });
-
-    expect((await service.pickFile()).kind).toBe('file');
-  });
-
-  test('refuses an oversized file before reading it', async () => {
-    const { service, fileSystem } = createTestService({ [PICKER_COPY_URI]: new Uint8Array(150_000_001) });
-    jest.spyOn(fileSystem.File.prototype, 'bytes').mockRejectedValue(new Error('out of memory'));
-
-    expect((await service.pickFile()).kind).toBe('package-too-large');
-  });
-
   test('reports a cancelled picker', async () => {
     const { service, documentPicker } = createTestService();
     documentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -78,15 +51,74 @@ describe('pickFile', () => {
   });
 });
 
+describe('a picked file', () => {
+  let service;
+  let contentByUri;
+  let fileSystem;
+  let file;
+
+  beforeEach(async () => {
+    ({ service, contentByUri, fileSystem } = createTestService({ [PICKER_COPY_URI]: BYTES, [STALE_COPY_URI]: BYTES }));
+    ({ file } = await service.pickFile());
+  });
+
+  test('has its original name', () => {
+    expect(file.fileName).toBe('Deck.apkg');
+  });
+
+  test.each([
+    [0, 2, [1, 2]],
+    [1, 5, [2, 3]],
+  ])('is read from offset %i, up to %i bytes', async (offset, maxByteCount, expectedBytes) => {
+    expect([...(await file.readBytes(offset, maxByteCount))]).toEqual(expectedBytes);
+  });
+
+  test('is closed after a read', async () => {
+    await file.readBytes(0, 3);
+
+    expect(fileSystem.openHandleUris.size).toBe(0);
+  });
+
+  test('replaces the copies of an earlier launch', () => {
+    expect(contentByUri.has(STALE_COPY_URI)).toBe(false);
+  });
+
+  test('stays readable after another file is opened', async () => {
+    contentByUri.set(CONTENT_URI, Uint8Array.of(9));
+
+    await service.openIncomingUrl(CONTENT_URI);
+
+    expect(await file.readBytes(0, 3)).toEqual(BYTES);
+  });
+
+  test('leaves no copy after its release', () => {
+    file.release();
+
+    expect(contentByUri.size).toBe(0);
+  });
+
+  test('leaves no copy after deleteCachedFiles', () => {
+    service.deleteCachedFiles();
+
+    expect(contentByUri.size).toBe(0);
+  });
+
+  test('can be released after the system has cleared the cache', () => {
+    contentByUri.clear();
+
+    expect(file.release).not.toThrow();
+  });
+});
+
 describe('openIncomingUrl', () => {
   test.each([
     [INBOX_URI, 'Kapitel 4.csv'],
     [CONTENT_URI, null],
     [SHARE_SHEET_URL, null],
-  ])('reads %s', async (url, fileName) => {
+  ])('opens %s', async (url, fileName) => {
     const { service } = createTestService({ [INBOX_URI]: BYTES, [CONTENT_URI]: BYTES });
 
-    expect(await service.openIncomingUrl(url)).toEqual({ kind: 'file', file: { bytes: BYTES, fileName } });
+    expect(await service.openIncomingUrl(url)).toMatchObject({ kind: 'file', file: { byteCount: 3, fileName } });
   });
 
   test('deletes the iOS Inbox copy', async () => {
@@ -94,7 +126,7 @@ describe('openIncomingUrl', () => {
 
     await service.openIncomingUrl(INBOX_URI);
 
-    expect(contentByUri.size).toBe(0);
+    expect(contentByUri.has(INBOX_URI)).toBe(false);
   });
 
   test.each([
@@ -129,6 +161,14 @@ describe('openIncomingUrl', () => {
 
     expect(await service.openIncomingUrl(CONTENT_URI)).toEqual({ kind: 'unreadable' });
   });
+
+  test('leaves no partial copy after a failure', async () => {
+    const { service, contentByUri } = createTestService();
+
+    await service.openIncomingUrl(CONTENT_URI);
+
+    expect(contentByUri.size).toBe(0);
+  });
 });
 
 describe('shareFile', () => {
@@ -158,6 +198,15 @@ describe('shareFile', () => {
     await service.shareFile(OUTGOING_FILE);
 
     expect([...contentByUri.keys()]).toEqual([OUTGOING_URI]);
+  });
+
+  test('leaves no file after deleteCachedFiles', async () => {
+    const { service, contentByUri } = createTestService();
+    await service.shareFile(OUTGOING_FILE);
+
+    service.deleteCachedFiles();
+
+    expect(contentByUri.size).toBe(0);
   });
 
   test('rejects when a chunk fails', async () => {

@@ -1,3 +1,4 @@
+import type * as Crypto from 'expo-crypto';
 import type * as DocumentPicker from 'expo-document-picker';
 import type * as FileSystem from 'expo-file-system';
 import type * as Sharing from 'expo-sharing';
@@ -6,17 +7,18 @@ import {
   FILE_EXTENSION_PATTERN,
   isShareSheetUrl,
   type FileService,
-  type OpenFileResult,
+  type IncomingFile,
   type OutgoingFile,
 } from '../../domain/files/fileService';
-import { findFileSizeError } from '../../domain/files/fileSizeLimit';
 
 interface FileModules {
+  crypto: Pick<typeof Crypto, 'randomUUID'>;
   documentPicker: Pick<typeof DocumentPicker, 'getDocumentAsync'>;
   fileSystem: Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>;
   sharing: Pick<typeof Sharing, 'clearSharedPayloads' | 'getSharedPayloads' | 'shareAsync'>;
 }
 
+const INCOMING_DIRECTORY_NAME = 'incoming-files';
 const OUTGOING_DIRECTORY_NAME = 'outgoing-files';
 const IOS_INBOX_DIRECTORY_NAME = 'Inbox';
 
@@ -27,19 +29,21 @@ function normalizeDirectoryUri(uri: string): string {
   return uri.replace('file:///private/', 'file:///').replace(TRAILING_SLASH_PATTERN, '');
 }
 
-async function readFile(file: FileSystem.File, fileName: string | null): Promise<OpenFileResult> {
-  return findFileSizeError(file.size, fileName) ?? { kind: 'file', file: { bytes: await file.bytes(), fileName } };
+async function readByteRange(file: FileSystem.File, offset: number, maxByteCount: number): Promise<Uint8Array> {
+  const handle = file.open();
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(maxByteCount);
+  } finally {
+    handle.close();
+  }
 }
 
-async function readAndDeleteCopy(copy: FileSystem.File, fileName: string | null): Promise<OpenFileResult> {
+function deleteCopy(copy: FileSystem.File): void {
   try {
-    return await readFile(copy, fileName);
-  } finally {
-    try {
-      copy.delete();
-    } catch {
-      // A remaining copy only takes space, so it must not fail the import.
-    }
+    copy.delete();
+  } catch {
+    // A remaining copy only takes space, so it must not fail the import.
   }
 }
 
@@ -54,8 +58,9 @@ async function writeChunks(file: FileSystem.File, chunks: OutgoingFile['chunks']
   }
 }
 
-export function createDeviceFileService({ documentPicker, fileSystem, sharing }: FileModules): FileService {
+export function createDeviceFileService({ crypto, documentPicker, fileSystem, sharing }: FileModules): FileService {
   const { Directory, File, Paths } = fileSystem;
+  let hasDeletedStaleCopies = false;
 
   function takeSharedFileUri(): string | undefined {
     const payloads = sharing.getSharedPayloads();
@@ -70,9 +75,36 @@ export function createDeviceFileService({ documentPicker, fileSystem, sharing }:
     return normalizeDirectoryUri(file.parentDirectory.uri) === normalizeDirectoryUri(inbox.uri);
   }
 
-  function deleteSharedFiles(): void {
-    const directory = new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME);
+  function deleteCacheDirectory(directoryName: string): void {
+    const directory = new Directory(Paths.cache, directoryName);
     if (directory.exists) directory.delete();
+  }
+
+  /** Another app's content URI has a temporary grant and may not be seekable, so every file is read from the cache. */
+  async function cacheFile(
+    source: FileSystem.File,
+    fileName: string | null,
+    operation: 'copy' | 'move',
+  ): Promise<IncomingFile> {
+    // An earlier launch leaves the copy of a backup that was previewed but not restored.
+    if (!hasDeletedStaleCopies) deleteCacheDirectory(INCOMING_DIRECTORY_NAME);
+    hasDeletedStaleCopies = true;
+
+    const copy = new File(Paths.cache, INCOMING_DIRECTORY_NAME, crypto.randomUUID());
+    copy.parentDirectory.create({ idempotent: true });
+    try {
+      await (operation === 'move' ? source.move(copy) : source.copy(copy));
+    } catch (error) {
+      // A full disk leaves a partial copy.
+      deleteCopy(copy);
+      throw error;
+    }
+    return {
+      fileName,
+      byteCount: copy.size,
+      readBytes: (offset, maxByteCount) => readByteRange(copy, offset, maxByteCount),
+      release: () => deleteCopy(copy),
+    };
   }
 
   return {
@@ -82,7 +114,7 @@ export function createDeviceFileService({ documentPicker, fileSystem, sharing }:
         const { assets } = await documentPicker.getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
         const asset = assets?.[0];
         if (!asset) return { kind: 'cancelled' };
-        return await readAndDeleteCopy(new File(asset.uri), asset.name);
+        return { kind: 'file', file: await cacheFile(new File(asset.uri), asset.name, 'move') };
       } catch {
         return { kind: 'unreadable' };
       }
@@ -92,9 +124,9 @@ export function createDeviceFileService({ documentPicker, fileSystem, sharing }:
       try {
         const uri = isShareSheetUrl(url) ? takeSharedFileUri() : url;
         if (!uri) return { kind: 'unreadable' };
-        const file = new File(uri);
-        const fileName = FILE_EXTENSION_PATTERN.test(file.name) ? file.name : null;
-        return await (isInboxCopy(file) ? readAndDeleteCopy(file, fileName) : readFile(file, fileName));
+        const source = new File(uri);
+        const fileName = FILE_EXTENSION_PATTERN.test(source.name) ? source.name : null;
+        return { kind: 'file', file: await cacheFile(source, fileName, isInboxCopy(source) ? 'move' : 'copy') };
       } catch {
         return { kind: 'unreadable' };
       }
@@ -102,12 +134,15 @@ export function createDeviceFileService({ documentPicker, fileSystem, sharing }:
 
     async shareFile({ fileName, mimeType, chunks }) {
       // An Android app may read the file after shareAsync resolves, so each share deletes the previous file.
-      deleteSharedFiles();
+      deleteCacheDirectory(OUTGOING_DIRECTORY_NAME);
       const file = new File(Paths.cache, OUTGOING_DIRECTORY_NAME, fileName);
       await writeChunks(file, chunks);
       await sharing.shareAsync(file.uri, { mimeType });
     },
 
-    deleteSharedFiles,
+    deleteCachedFiles() {
+      deleteCacheDirectory(INCOMING_DIRECTORY_NAME);
+      deleteCacheDirectory(OUTGOING_DIRECTORY_NAME);
+    },
   };
 }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { createMemoryFile } from '../../../dev/fakes/memoryFile';
 import { recordAttempt } from '../../../src/database/attempts';
 import { insertList, updateList } from '../../../src/database/lists';
 import { addPairs, updatePair } from '../../../src/database/pairMutations';
@@ -126,7 +127,7 @@ describe('a damaged backup', () => {
   ])('%s', (_description, createDamagedFiles) => {
     test('gives an error when it is opened', async () => {
       const property = fc.asyncProperty(createDamagedFiles(BACKUP_SIGNATURE.length), async (bytes) => {
-        const input = await readImportInput({ kind: 'file', file: { bytes, fileName: null } }, openSqlJsConnection);
+        const input = await readImportInput({ kind: 'file', file: createMemoryFile(bytes) }, openSqlJsConnection);
 
         expect(['corrupt', 'newer-version']).toContain(input.kind);
       });

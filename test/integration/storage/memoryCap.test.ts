@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { constants, deflateRawSync } from 'node:zlib';
 
 import { Zip, zipSync } from 'fflate';
@@ -69,7 +71,7 @@ function createShareFile(pairJson) {
 function createBackupOfEmptyRows(megabytes) {
   const chunks = [{ table: 'pair', rowCount: 1 }];
   const header = { exportedAt: '2027-03-10T07:00:00.000Z', settings: {}, receipt: null, lists: [], chunks };
-  return serializeBackup(header, [`[${repeatText('[],', megabytes)}[]]`]).join('');
+  return buffer(serializeBackup(header, Readable.from([`[${repeatText('[],', megabytes)}[]]`])));
 }
 
 const createPackageWithNote = (front) => createAnkiPackage(createBasicDeck([[front, 'b']]));

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { sql } from 'kysely';
 
 import { DEV_RECEIPT_PUBLIC_KEY } from '../../../dev/fakes/devReceiptKeys';
+import { createMemoryFile } from '../../../dev/fakes/memoryFile';
 import { openDatabase } from '../../../src/database/openDatabase';
 import { getPairPage } from '../../../src/database/pairQueries';
 import { getProgress } from '../../../src/database/progress';
@@ -139,8 +140,8 @@ test('the receipt of a version 1 database verifies', async () => {
   expect(verifyReceipt(entitlement, DEV_RECEIPT_PUBLIC_KEY)).toBe(true);
 });
 
-test('the receipt of a version 1 backup verifies', () => {
-  const { header } = parseBackup(readFixture('backup-v1.jsonl')).backup;
+test('the receipt of a version 1 backup verifies', async () => {
+  const { backup } = await parseBackup(createMemoryFile(readFixture('backup-v1.jsonl')));
 
-  expect(verifyReceipt(header.receipt, DEV_RECEIPT_PUBLIC_KEY)).toBe(true);
+  expect(verifyReceipt(backup.header.receipt, DEV_RECEIPT_PUBLIC_KEY)).toBe(true);
 });

@@ -1,3 +1,5 @@
+import { text } from 'node:stream/consumers';
+
 import { exportBackup } from '../../../src/database/backup';
 import { insertList } from '../../../src/database/lists';
 import { START_TIME } from '../../support/manualTimer';
@@ -15,4 +17,4 @@ export function insertNumberedList(database, pairCount) {
   return insertList(database, { draft: { ...ANIMAL_LIST, name: 'Numbered' }, pairs }, START_TIME);
 }
 
-export const createBackupText = async (database) => (await exportBackup(database, START_TIME)).join('');
+export const createBackupText = (database) => text(exportBackup(database, START_TIME));
