@@ -19,6 +19,12 @@ die Salbe;ointment
 der Verband;bandage
 die Krücke;crutch`;
 
+const TEXT_BY_AMBIGUITY_NAME = {
+  delimiter: 'weder - noch = neither nor\nentweder - oder = either or',
+  'line-break': 'der Arzt, die Ärztin\ndoctor, physician\n\nder Pfleger, die Pflegerin\nnurse, carer',
+  romanization: 'вода,voda,water\nхлеб,khleb,bread\nврач,vrach,doctor',
+};
+
 const CONTENT_BY_ERROR_KIND = {
   'unsupported-encoding': Buffer.from('die Übergabe;handover', 'latin1'),
   'too-many-rows': 'Hund,dog\n'.repeat(6200),
@@ -48,6 +54,15 @@ test('the import preview', async ({ app, t, page }) => {
   await app.pressButton(t('import.showMorePairs'));
   await app.captureState('import-skipped-rows', t('import.skipped', { count: 2 }));
   await app.captureState('import-format-options', t('import.html.message'));
+});
+
+test('ambiguous input', async ({ app, t }) => {
+  await app.pressButton(t('home.import'));
+  for (const [ambiguityName, text] of Object.entries(TEXT_BY_AMBIGUITY_NAME)) {
+    await app.chooseFile('Kapitel 4.txt', text);
+    await app.captureState(`import-ambiguous-${ambiguityName}`, t('import.ambiguity.title'));
+    await app.pressButton(t('import.startOver'));
+  }
 });
 
 test('the import errors', async ({ app, t }) => {

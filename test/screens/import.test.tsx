@@ -21,6 +21,19 @@ async function previewText(text) {
   await pressButton('Preview');
 }
 
+test.each([
+  ['Split at “=”', 'weder - noch = neither nor\nje - desto = the more', { a: 'weder - noch', b: 'neither nor' }],
+  ['Read one side per line', 'Arzt, Ärztin\ndoctor, medic\n\nArm, Arme\narm, arms', { a: 'Arzt, Ärztin' }],
+  ['Swap side B and note', 'вода,voda,water\nхлеб,khleb,bread', { b: 'water', note: 'voda' }],
+])('"%s" applies the other reading of ambiguous text', async (buttonName, text, expectedPair) => {
+  await previewText(text);
+
+  await pressButton(buttonName);
+  await pressButton(/^Create list/);
+
+  expect((await selectRows(device.database, 'pair'))[0]).toMatchObject(expectedPair);
+});
+
 describe('a picked file', () => {
   beforeEach(async () => {
     await renderApp(device, '/import');

@@ -6,6 +6,7 @@ import { extractCellText } from './cellText';
 import { profileColumns, type ColumnProfile } from './columns/profileColumns';
 import { suggestLanguage } from './columns/suggestLanguage';
 import { suggestMapping } from './columns/suggestMapping';
+import { findAmbiguity, type Ambiguity } from './findAmbiguity';
 import { createTooManyRowsError, type TooManyRowsError } from './importError';
 import type { ImportSource } from './importSource';
 import type { CellFormat, ColumnMapping, ImportTable, TableRow } from './importTable';
@@ -37,6 +38,7 @@ export interface ImportPreview extends MappedRows {
   /** Data rows, before skipping and merging. */
   rowCount: number;
   options: ImportOptions;
+  ambiguity: Ambiguity | null;
   columns: ImportColumn[];
   suggestedName: string | null;
   suggestedLangA: LanguageCode | null;
@@ -121,6 +123,7 @@ export function buildImportPreview(source: ImportSource, overrides: Partial<Impo
       hasHeader,
       isHtml: table.delimiters ? cellFormat === 'html' : null,
     },
+    ambiguity: overrides.columnB === undefined ? findAmbiguity(table, columns, mapping) : null,
     columns: columns.map((column) => describeColumn(column, dataRows, cellFormat)),
     suggestedName: suggestName(table.listName, source.fileName),
     suggestedLangA: getLanguage(mapping.columnA),

@@ -37,6 +37,8 @@ export interface ImportTable {
   /** Whether `rows[0]` looks like a header. */
   hasHeader: boolean;
   delimiters?: Delimiters;
+  /** Fits the text as well as the detected delimiter does. */
+  alternativeDelimiter?: string;
   listName?: string;
   columnNames?: string[];
   columnLanguages?: (LanguageCode | null)[];

@@ -33,7 +33,7 @@ export function FormatOptions({ preview, onChange }: ImportOptionsProps) {
       {delimiter !== null && (
         <DelimiterField
           label={t('import.delimiter')}
-          presetNames={['tab', 'comma', 'semicolon', 'pipe', 'dash']}
+          presetNames={['tab', 'comma', 'semicolon', 'pipe', 'dash', 'lineBreak']}
           value={delimiter}
           onChange={(value) => onChange({ delimiter: value })}
         />

@@ -15,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 
 import { AddPairsButton } from './AddPairsButton';
+import { AmbiguityNotice } from './AmbiguityNotice';
 import { SideColumnFields } from './ColumnFields';
 import { CreateListButton } from './CreateListButton';
 import { FormatOptions } from './FormatOptions';
@@ -88,6 +89,7 @@ function ImportPreviewForm({
   return (
     <Screen header={<PreviewHeader onCancel={onCancel} />} footer={footer}>
       <SourceCard title={sourceName} subtitle={isSharedList ? t('common.pairs', { count: pairs.length }) : counts} />
+      <AmbiguityNotice preview={preview} onChange={changeOptions} />
       {!isSharedList && <SideColumnFields preview={preview} onChange={changeOptions} onSwap={handleSwap} />}
       <PairSample pairs={pairs} />
       <PreviewNotices preview={preview} />

@@ -50,6 +50,21 @@ export const TRANSFER_MESSAGES = {
       title: 'HTML entfernen',
       message: 'Behält den Text ohne seine Formatierung.',
     },
+    ambiguity: {
+      title: 'Prüfe die Paare unten',
+      delimiter: {
+        message: 'Diese Zeilen enthalten „{{current}}“ und „{{alternative}}“. Sie wurden bei „{{current}}“ getrennt.',
+        action: 'Bei „{{alternative}}“ trennen',
+      },
+      lineBreak: {
+        message: 'Je zwei Zeilen stehen zusammen und könnten ein Paar sein. Sie wurden bei „{{current}}“ getrennt.',
+        action: 'Eine Seite pro Zeile',
+      },
+      romanization: {
+        message: 'Seite B könnte die Aussprache sein und die Notiz die Übersetzung.',
+        action: 'Seite B und Notiz tauschen',
+      },
+    },
     skipped_one: '{{count, number}} Zeile übersprungen',
     skipped_other: '{{count, number}} Zeilen übersprungen',
     skipReasons: {

@@ -48,6 +48,21 @@ export const TRANSFER_MESSAGES = {
       title: 'Remove HTML',
       message: 'Keeps the text and drops its formatting.',
     },
+    ambiguity: {
+      title: 'Check the pairs below',
+      delimiter: {
+        message: 'These lines have both “{{current}}” and “{{alternative}}”. They were split at “{{current}}”.',
+        action: 'Split at “{{alternative}}”',
+      },
+      lineBreak: {
+        message: 'These lines come in twos, so each could be one side of a pair. They were split at “{{current}}”.',
+        action: 'Read one side per line',
+      },
+      romanization: {
+        message: 'Side B could be the pronunciation, and the note the translation.',
+        action: 'Swap side B and note',
+      },
+    },
     skipped_one: '{{count, number}} row skipped',
     skipped_other: '{{count, number}} rows skipped',
     skipReasons: {

@@ -54,10 +54,14 @@ function isMetadata(values: string[]): boolean {
   );
 }
 
+/** Latin text beside single words of another script is either their translation or their romanization. */
+export function canBeRomanization(values: string[], headwords: string[]): boolean {
+  return matchesMostValues(headwords, NON_LATIN_WORD_PATTERN) && matchesMostValues(values, LATIN_INITIAL_PATTERN);
+}
+
 /** Headwords that start with the same letter have romanizations that do too. Their translations do not. */
 function isRomanization(values: string[], headwords: string[]): boolean {
-  if (!matchesMostValues(headwords, NON_LATIN_WORD_PATTERN)) return false;
-  if (!matchesMostValues(values, LATIN_INITIAL_PATTERN)) return false;
+  if (!canBeRomanization(values, headwords)) return false;
   const initials = values.map((value) => value.charAt(0).toLowerCase());
   const commonInitial = findMostFrequent(initials);
   // Translations such as "to eat" and "to see" all share their initial.

@@ -45,6 +45,9 @@ describe('delimiters', () => {
     ['plural suffixes without a space', 'der Arm,-e - arm\ndas Bein,-e - leg', ' - '],
     ['decimal commas before a dash', '0,5 l - half a litre\n1,5 mg - one and a half milligrams', ' - '],
     ['commas after a colon', 'Dyspnoe: Atemnot, Luftnot\nEmesis: Erbrechen, Übergeben', ':'],
+    ['subtractions', '9 - 4 = 5\n7 - 1 = 6', '='],
+    ['ranges of years', '1914 – 1918: First World War\n1939 – 1945: Second World War', ':'],
+    ['times of day', '8:30, halb neun\n9:15, Viertel nach neun', ','],
     ['a shorter dash inside a side', 'weder - noch – neither - nor\noder – or', ' – '],
     ['a tab in only some rows', 'Salz\tsalt, table salt\nZucker, Rohrzucker\nMehl\tflour, meal', '\t'],
   ])('is not misled by %s', (_, text, delimiter) => {

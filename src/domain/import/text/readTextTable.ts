@@ -3,7 +3,7 @@ import { createTooManyRowsError, type TooManyRowsError } from '../importError';
 import type { Delimiters, ImportTable, TableRow } from '../importTable';
 
 import { findAnkiDeckName, getAnkiColumnNames } from './ankiText';
-import { detectDelimiters } from './detectDelimiters';
+import { detectDelimiters, findAlternativeDelimiter } from './detectDelimiters';
 import { extractDirectives, getAnkiHeader, type Directives } from './directives';
 import { createGoogleTranslateTable, isGoogleTranslateExport } from './googleTranslate';
 import { joinContinuationLines, joinOverflowCells } from './joinSplitText';
@@ -55,8 +55,9 @@ export function readTextTable(text: string, overrides: Partial<Delimiters>): Imp
   const isPleco = !isAnki && isPlecoExport(directives.body);
   const { body, listName } = isPleco ? removePlecoMarkup(directives.body) : directives;
 
+  const knownDelimiter = overrides.delimiter || directives.delimiter;
   const delimiters = detectDelimiters(body, {
-    delimiter: overrides.delimiter || directives.delimiter,
+    delimiter: knownDelimiter,
     rowDelimiter: overrides.rowDelimiter || (isAnki || isPleco ? '\n' : undefined),
   });
   const { delimiter, rowDelimiter } = delimiters;
@@ -77,6 +78,7 @@ export function readTextTable(text: string, overrides: Partial<Delimiters>): Imp
     cellFormat: isHtml(directives) ? 'html' : 'plain',
     hasHeader,
     delimiters,
+    alternativeDelimiter: knownDelimiter || hasHeader ? undefined : findAlternativeDelimiter(body, delimiters),
     listName: listName ?? findAnkiDeckName(directives, rows) ?? title,
     columnNames: getAnkiColumnNames(directives, delimiter),
   };
