@@ -113,6 +113,8 @@ test.each([
 
 test.each([
   ['en', 'quarter to one', '12:45'],
+  ['en', 'four oh seven', '4:07'],
+  ['en', 'four fifteen', '4:15'],
   ['de', 'halb acht', '7:30 Uhr'],
   ['pl', 'wpół do ósmej', '7:30'],
   ['es', 'las seis y cuarto', 'las 6:15'],

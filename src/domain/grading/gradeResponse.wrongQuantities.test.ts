@@ -16,6 +16,8 @@ test.each([
   ['it', 'sessantotto', 'settantotto'],
   ['en', 'about 10³ cells', 'about 103 cells'],
   ['en', 'King George III', 'King George II'],
+  ['en', 'ward four seven', 'ward four oh seven'],
+  ['en', 'ward four fifteen', 'ward four oh fifteen'],
   ['zh', '两百五', '205'],
   ['zh', '请等一个半小时', '请等一个小时'],
   ['sw', 'vidonge 12', 'vidonge 13'],
@@ -45,6 +47,7 @@ test.each([
 
 test.each([
   ['en', '-18 degrees outside', '18 degrees outside'],
+  ['en', '−a', 'a'],
   ['en', 'blood type B-', 'blood type B'],
   ['en', 'the donor is B- too', 'the donor is B too'],
   ['en', 'AB (+)', 'AB'],

@@ -141,8 +141,8 @@ export const ENGLISH_RULES: LanguageRules = {
   },
   clockTimes: {
     "{h} o'clock": 0,
-    '{h} {m}': 0,
-    '{h} zero {m}': 0,
+    '{h} {m2}': 0,
+    '{h} zero {m1}': 0,
     'half past {h}': 30,
     'quarter past {h}': 15,
     'quarter after {h}': 15,

@@ -87,6 +87,9 @@ export interface LanguageRules {
   metricPrefixes?: Record<string, TermList>;
   /** The words for each symbol. "." is the decimal separator, "~" joins a range, and "/2" is a half. */
   symbols?: Record<string, TermList>;
-  /** Phrases with the hour {h} and the minutes after {m} or before {-m} it, and the minutes that each phrase adds. */
+  /**
+   * Phrases with the hour {h} and the minutes after {m} or before {-m} it, and the minutes that each phrase adds.
+   * {m1} and {m2} are {m} with exactly one or two digits.
+   */
   clockTimes?: Record<string, number>;
 }

@@ -6,14 +6,20 @@ import { splitWords } from '../text/splitWords';
 import { joinTokenValues, readTokens } from './readTokens';
 
 export interface ClockTimeRule {
-  /** Token values and the placeholders {h}, {m} and {-m}. */
+  /** Token values and the keys of PATTERN_BY_PLACEHOLDER. */
   template: string[];
   offsetMinutes: number;
 }
 
-const PLACEHOLDER_PATTERN = /(\{-?[hm]\}|:)/;
-const HOUR_PATTERN = /^(?:[01]?\d|2[0-4])º?$/;
+const PLACEHOLDER_PATTERN = /(\{-?\w+\}|:)/;
 const MINUTE_PATTERN = /^[0-5]?\d$/;
+const PATTERN_BY_PLACEHOLDER = new Map([
+  ['{h}', /^(?:[01]?\d|2[0-4])º?$/],
+  ['{m}', MINUTE_PATTERN],
+  ['{m1}', /^\d$/],
+  ['{m2}', /^[0-5]\d$/],
+  ['{-m}', MINUTE_PATTERN],
+]);
 const DIGIT_PATTERN = /\d/;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_HALF_DAY = 720;
@@ -36,15 +42,15 @@ export function createClockTimeRules(rules: LanguageRules, terms: QuantityTerms)
 function matchesTemplate(values: string[], startIndex: number, template: string[]): boolean {
   return template.every((element, offset) => {
     const value = values[startIndex + offset] ?? '';
-    if (element === '{h}') return HOUR_PATTERN.test(value);
-    return element === '{m}' || element === '{-m}' ? MINUTE_PATTERN.test(value) : element === value;
+    return PATTERN_BY_PLACEHOLDER.get(element)?.test(value) ?? element === value;
   });
 }
 
 function formatClockTime(values: string[], { template, offsetMinutes }: ClockTimeRule): string {
   const readPlaceholder = (placeholder: string) => parseInt(values[template.indexOf(placeholder)] ?? '0', 10);
   const hour = readPlaceholder('{h}');
-  let minutes = hour * MINUTES_PER_HOUR + readPlaceholder('{m}') - readPlaceholder('{-m}') + offsetMinutes;
+  const minutesPastHour = readPlaceholder('{m}') + readPlaceholder('{m1}') + readPlaceholder('{m2}');
+  let minutes = hour * MINUTES_PER_HOUR + minutesPastHour - readPlaceholder('{-m}') + offsetMinutes;
   // "A quarter to one" is 12:45.
   if (hour > 0 && minutes < MINUTES_PER_HOUR) minutes += MINUTES_PER_HALF_DAY;
   return `${Math.floor(minutes / MINUTES_PER_HOUR)} : ${minutes % MINUTES_PER_HOUR}`;
