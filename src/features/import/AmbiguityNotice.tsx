@@ -20,14 +20,13 @@ export function AmbiguityNotice({ preview: { ambiguity, options }, onChange }: I
     );
   }
 
-  const { alternativeDelimiter } = ambiguity;
-  const messageKey = alternativeDelimiter === '\n' ? 'lineBreak' : 'delimiter';
-  const delimiters = { current: options.delimiter ?? '', alternative: alternativeDelimiter };
+  const delimiter = ambiguity.alternativeDelimiter;
+  const messageKey = delimiter === '\n' ? 'lineBreak' : 'delimiter';
   return (
     <AlternativeReadingNotice
-      message={t(`import.ambiguity.${messageKey}.message`, delimiters)}
-      actionLabel={t(`import.ambiguity.${messageKey}.action`, delimiters)}
-      onPress={() => onChange({ delimiter: alternativeDelimiter })}
+      message={t(`import.ambiguity.${messageKey}.message`, { delimiter })}
+      actionLabel={t(`import.ambiguity.${messageKey}.action`, { delimiter })}
+      onPress={() => onChange({ delimiter })}
     />
   );
 }

@@ -53,11 +53,11 @@ export const TRANSFER_MESSAGES = {
     ambiguity: {
       title: 'Prüfe die Paare unten',
       delimiter: {
-        message: 'Diese Zeilen enthalten „{{current}}“ und „{{alternative}}“. Sie wurden bei „{{current}}“ getrennt.',
-        action: 'Bei „{{alternative}}“ trennen',
+        message: 'Jede Zeile enthält auch „{{delimiter}}“. Das könnte die Seiten trennen.',
+        action: 'Bei „{{delimiter}}“ trennen',
       },
       lineBreak: {
-        message: 'Je zwei Zeilen stehen zusammen und könnten ein Paar sein. Sie wurden bei „{{current}}“ getrennt.',
+        message: 'Je zwei Zeilen stehen zusammen und könnten ein Paar sein.',
         action: 'Eine Seite pro Zeile',
       },
       romanization: {

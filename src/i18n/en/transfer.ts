@@ -51,11 +51,11 @@ export const TRANSFER_MESSAGES = {
     ambiguity: {
       title: 'Check the pairs below',
       delimiter: {
-        message: 'These lines have both “{{current}}” and “{{alternative}}”. They were split at “{{current}}”.',
-        action: 'Split at “{{alternative}}”',
+        message: 'Every line also has “{{delimiter}}”, which could separate its sides.',
+        action: 'Split at “{{delimiter}}”',
       },
       lineBreak: {
-        message: 'These lines come in twos, so each could be one side of a pair. They were split at “{{current}}”.',
+        message: 'These lines come in twos, so each could be one side of a pair.',
         action: 'Read one side per line',
       },
       romanization: {
