@@ -5,7 +5,6 @@ import { FAKE_PAID_REFERENCE } from '../../dev/fakes/fakePurchaseService';
 import { createMemoryFile } from '../../dev/fakes/memoryFile';
 import { START_TIME } from '../../test/support/manualTimer';
 import { insertActiveSession, selectRows, storeProReceipt } from '../../test/support/sampleData';
-import { openSqlJsConnection } from '../../test/support/sqlJsConnection';
 import {
   createNumberedPairs,
   createTestDatabase,
@@ -18,9 +17,8 @@ import {
 } from '../../test/support/testDatabase';
 import { parseBackup, serializeBackup } from '../domain/backup/backupFile';
 
-import { deleteAllData, exportBackup } from './backup';
+import { exportBackup } from './backup';
 import { updateList } from './lists';
-import { openDatabase } from './openDatabase';
 import { addPairs } from './pairMutations';
 import { getListPairs } from './pairQueries';
 import { getAccess } from './sessions';
@@ -28,14 +26,12 @@ import { getSettings, updateSettings } from './settings';
 
 const DUE_AT = '2027-03-10T07:00:00.000Z';
 
-let sqlConnection;
 let database;
 let listId;
 let sessionId;
 
 beforeEach(async () => {
-  sqlConnection = await openSqlJsConnection();
-  database = await openDatabase(sqlConnection);
+  database = await createTestDatabase();
   ({ listId, sessionId } = await insertPractisedList(database));
 });
 
@@ -218,35 +214,5 @@ describe('a restore is refused', () => {
     await Promise.allSettled([restorePairRows([['a', 'b', null]])]);
 
     expect(await dumpDatabase(database)).toEqual(initialDump);
-  });
-});
-
-describe('deleteAllData', () => {
-  test.each(['list', 'pair', 'session', 'attempt', 'setting'])('empties the table %s', async (table) => {
-    await deleteAllData(database, START_TIME);
-
-    expect(await selectRows(database, table)).toEqual([]);
-  });
-
-  test('keeps Pro', async () => {
-    await storeProReceipt(database);
-
-    await deleteAllData(database, START_TIME);
-
-    expect((await getAccess(database, START_TIME)).isPro).toBe(true);
-  });
-
-  test("keeps only today's usage count", async () => {
-    await insertActiveSession(database, listId, new Date('2027-03-09T12:00:00Z'));
-
-    await deleteAllData(database, START_TIME);
-
-    expect(await selectRows(database, 'dailyUsage')).toEqual([{ date: '2027-03-10', sessionsStarted: 1 }]);
-  });
-
-  test('leaves no deleted text in the database file', async () => {
-    await deleteAllData(database, START_TIME);
-
-    expect(Buffer.from(sqlConnection.exportFile()).includes('Katze')).toBe(false);
   });
 });

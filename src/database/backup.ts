@@ -11,7 +11,6 @@ import {
   type ChunkTable,
 } from '../domain/backup/backupFile';
 import { pairDraftSchema } from '../domain/lists/pair';
-import { formatLocalDate } from '../domain/time/localDate';
 
 import { insertJsonRows } from './bulkRows';
 import { deleteList, getAllLists } from './lists';
@@ -115,25 +114,4 @@ export function restoreBackup(
     await updateSettings(transaction, header.settings);
     await abortUnfinishedSessions(transaction);
   });
-}
-
-/** SQLite leaves deleted rows in free pages and in the write-ahead log, where they stay readable and take space. */
-async function eraseDeletedRows(database: Database): Promise<void> {
-  try {
-    await sql`VACUUM`.execute(database);
-    await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(database);
-  } catch {
-    // VACUUM needs free disk space. The deletion is committed, so its caller must not see a failure.
-  }
-}
-
-/** Keeps the entitlement and today's usage count. */
-export async function deleteAllData(database: Database, now: Date): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    for (const table of ['attempt', 'session', 'pair', 'list', 'setting'] as const) {
-      await transaction.deleteFrom(table).execute();
-    }
-    await transaction.deleteFrom('dailyUsage').where('date', '<', formatLocalDate(now)).execute();
-  });
-  await eraseDeletedRows(database);
 }

@@ -5,7 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteAllData, exportBackup } from '../../database/backup';
+import { exportBackup } from '../../database/backup';
+import { deleteAllData } from '../../database/deleteAllData';
 import { BACKUP_MIME_TYPE, createBackupFileName } from '../../domain/backup/backupFile';
 import { useAction } from '../../queries/useAction';
 import { useServices } from '../../services';

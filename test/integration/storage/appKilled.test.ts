@@ -1,5 +1,5 @@
 import { discardAttempts, regradeAttempt } from '../../../src/database/attempts';
-import { deleteAllData } from '../../../src/database/backup';
+import { deleteAllData } from '../../../src/database/deleteAllData';
 import { deleteList } from '../../../src/database/lists';
 import { openDatabase } from '../../../src/database/openDatabase';
 import { addPairs, deletePair, restorePair } from '../../../src/database/pairMutations';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { deleteAllData } from '../../../src/database/backup';
+import { deleteAllData } from '../../../src/database/deleteAllData';
 import { openDatabase } from '../../../src/database/openDatabase';
 import { addPairs } from '../../../src/database/pairMutations';
 import { START_TIME } from '../../support/manualTimer';
